@@ -1,0 +1,43 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import { sql } from 'kysely';
+
+import { DATABASE_NAME } from '@/platform/expo/database-file';
+import type { CorePlatform } from '@/platform/platform-services';
+import { createServiceContext } from '@/services/service-context';
+
+import { createLargeLedger, createSampleLedger } from '../../sample-ledger/create-sample-ledger';
+import { insertLedger } from '../../sample-ledger/insert-ledger';
+import type { BrowserFileStorage } from './browser-file-storage';
+import type { PreviewOptions } from './preview-options';
+
+const PREPARED_KEY = 'boxlid-ledger-prepared';
+
+function removeLedgerParameter(): void {
+  const url = new URL(window.location.href);
+  url.searchParams.delete('ledger');
+  window.history.replaceState(null, '', url);
+}
+
+/** Resets the device to `ledger`. Without one, only the first visit resets, to the sample. */
+export async function prepareLedger(
+  platform: CorePlatform & { files: BrowserFileStorage },
+  ledger: PreviewOptions['ledger'],
+): Promise<void> {
+  if (!ledger && localStorage.getItem(PREPARED_KEY)) return;
+  localStorage.removeItem(PREPARED_KEY);
+  await platform.files.deleteAllFiles();
+  await deleteDatabaseAsync(DATABASE_NAME);
+
+  // The schema must exist even when the ledger is empty, or `storage=full` could not launch.
+  const context = await createServiceContext(platform);
+  if (ledger !== 'empty') {
+    const createLedger = ledger === 'large' ? createLargeLedger : createSampleLedger;
+    // A page cache that holds the whole ledger avoids rewriting index pages during the insert.
+    await sql`PRAGMA cache_size = -131072`.execute(context.database);
+    await insertLedger(context, createLedger(context.getCurrentTime()));
+  }
+  await context.database.destroy();
+
+  localStorage.setItem(PREPARED_KEY, 'true');
+  removeLedgerParameter();
+}
