@@ -1,0 +1,54 @@
+import { applyEdit } from '@/lib/apply-edit';
+import { AppError } from '@/lib/errors';
+import { deleteGameRow } from '@/repositories/game-catalog';
+import { upsertGames } from '@/repositories/game-records';
+import type { Game } from '@/schemas/game';
+import { gameFormSchema, type GameFormValues } from '@/schemas/game-form';
+
+import type { ServiceContext } from '../service-context';
+import { deletePhotoIfUnreferenced, writeWithPhoto } from './game-photos';
+import { canDeleteGame, getGame } from './game-queries';
+
+export async function createGame(context: ServiceContext, values: GameFormValues): Promise<Game> {
+  const { photo, ...fields } = gameFormSchema.parse(values);
+  const createdAt = context.getCurrentTime().toISOString();
+  return writeWithPhoto(context, null, photo, async (photoPath) => {
+    const game = {
+      id: context.generateId(),
+      ...fields,
+      photoPath,
+      createdAt,
+      updatedAt: createdAt,
+    };
+    await upsertGames(context.database, [game]);
+    return game;
+  });
+}
+
+/** Also archives a game, through `values.collectionStatus`. */
+export async function updateGame(
+  context: ServiceContext,
+  gameId: string,
+  values: GameFormValues,
+): Promise<Game> {
+  const { photo, ...fields } = gameFormSchema.parse(values);
+  const previousGame = await getGame(context, gameId);
+  const updatedGame = await writeWithPhoto(context, gameId, photo, async (photoPath) => {
+    const game = applyEdit(previousGame, { ...fields, photoPath }, context.getCurrentTime());
+    await upsertGames(context.database, [game]);
+    return game;
+  });
+  await deletePhotoIfUnreferenced(context, previousGame.photoPath);
+  return updatedGame;
+}
+
+export async function deleteGame(context: ServiceContext, gameId: string): Promise<void> {
+  const game = await getGame(context, gameId);
+  if (!(await canDeleteGame(context, gameId))) {
+    throw new AppError(`Game ${gameId} is referenced by a revision`, {
+      userMessage: 'This game is part of your play history. Archive it instead.',
+    });
+  }
+  await deleteGameRow(context.database, gameId);
+  await deletePhotoIfUnreferenced(context, game.photoPath);
+}
