@@ -12,6 +12,8 @@ const CONNECTION_PRAGMAS = [
   'foreign_keys = ON',
   // Without this, INSERT OR REPLACE bypasses the append-only delete triggers.
   'recursive_triggers = ON',
+  // 32 MiB at most. With the default of 2 MiB, a large restore writes each index page many times.
+  'cache_size = -32768',
 ];
 
 export async function openDatabase(databaseFile: DatabaseFile): Promise<Database> {

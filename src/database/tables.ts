@@ -80,7 +80,7 @@ export interface RevisionParticipantRow {
   is_winner: SqlBoolean;
 }
 
-/** Derived: the participants of the latest revision of each active play. */
+/** Derived: the participants of the latest revision of each active play. Never updated. */
 export interface ActiveParticipantRow {
   play_id: string;
   player_id: string;
@@ -91,6 +91,20 @@ export interface ActiveParticipantRow {
   nickname_at_play: string;
   score: number | null;
   is_winner: SqlBoolean;
+}
+
+/** Derived from `active_participants` by triggers. A player without active plays has no row. */
+export interface PlayerTotalsRow {
+  player_id: string;
+  play_count: number;
+  win_count: number;
+}
+
+/** Derived by triggers: the number of active plays that `winner_id` won and `loser_id` did not. */
+export interface HeadToHeadTotalsRow {
+  winner_id: string;
+  loser_id: string;
+  win_count: number;
 }
 
 /** Device-local preferences and drafts. Backups do not contain them. */
@@ -106,6 +120,8 @@ export interface Tables {
   play_revisions: PlayRevisionRow;
   revision_participants: RevisionParticipantRow;
   active_participants: ActiveParticipantRow;
+  player_totals: PlayerTotalsRow;
+  head_to_head_totals: HeadToHeadTotalsRow;
   settings: SettingRow;
 }
 

@@ -6,6 +6,26 @@ function createAppendOnlyTriggers(tableName: string): string[] {
   );
 }
 
+/**
+ * Adds `delta` to the totals of one participant, and to those of each pair that it forms with the
+ * play's other rows. Row triggers fire one at a time, so each pair is counted once.
+ */
+function createTotalsTrigger(operation: string, row: 'NEW' | 'OLD', delta: 1 | -1): string {
+  return `CREATE TRIGGER active_participants_count_${operation}
+    AFTER ${operation} ON active_participants
+    BEGIN
+      INSERT INTO player_totals VALUES (${row}.player_id, ${delta}, ${delta} * ${row}.is_winner)
+      ON CONFLICT DO UPDATE SET
+        play_count = play_count + excluded.play_count, win_count = win_count + excluded.win_count;
+
+      INSERT INTO head_to_head_totals
+      SELECT iif(is_winner, player_id, ${row}.player_id), iif(is_winner, ${row}.player_id, player_id),
+        ${delta}
+      FROM active_participants WHERE play_id = ${row}.play_id AND is_winner != ${row}.is_winner
+      ON CONFLICT DO UPDATE SET win_count = win_count + excluded.win_count;
+    END`;
+}
+
 export const CREATE_LEDGER: string[] = [
   `CREATE TABLE games (
     id TEXT NOT NULL PRIMARY KEY,
@@ -53,7 +73,8 @@ export const CREATE_LEDGER: string[] = [
   ) STRICT`,
   `CREATE INDEX plays_by_time ON plays (played_at_ms, created_at, id, is_active)`,
   `CREATE INDEX plays_by_game
-    ON plays (game_id, played_at_ms, created_at, id, is_active, duration_minutes)`,
+    ON plays (game_id, played_at_ms, created_at, id, is_active, duration_minutes, coop_outcome,
+      played_on, game_name_at_play)`,
   `CREATE INDEX plays_by_day ON plays (played_on, is_active, duration_minutes)`,
   `CREATE INDEX plays_by_creation ON plays (created_at)`,
 
@@ -103,6 +124,30 @@ export const CREATE_LEDGER: string[] = [
   ) STRICT, WITHOUT ROWID`,
   `CREATE INDEX active_participants_by_player
     ON active_participants (player_id, played_at_ms, play_created_at, play_id, is_winner)`,
+  `CREATE INDEX active_participants_by_player_and_game ON active_participants (player_id, game_id)`,
+
+  `CREATE TABLE player_totals (
+    player_id TEXT NOT NULL PRIMARY KEY,
+    play_count INTEGER NOT NULL,
+    win_count INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE head_to_head_totals (
+    winner_id TEXT NOT NULL,
+    loser_id TEXT NOT NULL,
+    win_count INTEGER NOT NULL,
+    PRIMARY KEY (winner_id, loser_id)
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE INDEX head_to_head_totals_by_loser ON head_to_head_totals (loser_id)`,
+  createTotalsTrigger('insert', 'NEW', 1),
+  createTotalsTrigger('delete', 'OLD', -1),
+  ...[
+    ['player_totals', 'play_count', 'player_id = NEW.player_id'],
+    ['head_to_head_totals', 'win_count', 'winner_id = NEW.winner_id AND loser_id = NEW.loser_id'],
+  ].map(
+    ([tableName, countColumn, keyCondition]) => `CREATE TRIGGER ${tableName}_delete_zero
+      AFTER UPDATE ON ${tableName} WHEN NEW.${countColumn} = 0
+      BEGIN DELETE FROM ${tableName} WHERE ${keyCondition}; END`,
+  ),
 
   `CREATE TABLE settings (key TEXT NOT NULL PRIMARY KEY, value_json TEXT NOT NULL) STRICT`,
 ];
