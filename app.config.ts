@@ -1,5 +1,13 @@
 import 'tsx/cjs';
 
-import { createAppConfig } from './config/create-app-config';
+import type { ExpoConfig } from 'expo/config';
 
-export default createAppConfig('production');
+import { createAppConfig } from './config/create-app-config';
+import { parseReleaseEnvironment } from './config/release-environment';
+
+const { FEEDBACK_URL, BUILD_NUMBER } = parseReleaseEnvironment(process.env);
+
+export default {
+  ...createAppConfig('production', BUILD_NUMBER),
+  extra: { feedbackUrl: FEEDBACK_URL },
+} satisfies ExpoConfig;

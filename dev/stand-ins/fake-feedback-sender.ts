@@ -1,5 +1,6 @@
-import type { FeedbackRequest, FeedbackSender } from '@/platform/feedback-sender';
+import type { FeedbackSender } from '@/platform/feedback-sender';
 import { FEEDBACK_TIMEOUT_MS } from '@/platform/http-feedback-sender';
+import type { FeedbackRequest } from '@/schemas/feedback';
 
 export const FEEDBACK_OUTCOMES = ['success', 'timeout', 'error'] as const;
 export type FeedbackOutcome = (typeof FEEDBACK_OUTCOMES)[number];

@@ -2,14 +2,11 @@ import type { FeedbackSender } from './feedback-sender';
 
 export const FEEDBACK_TIMEOUT_MS = 15_000;
 
-export function createHttpFeedbackSender(
-  url: string,
-  timeoutMs: number = FEEDBACK_TIMEOUT_MS,
-): FeedbackSender {
+export function createHttpFeedbackSender(url: string): FeedbackSender {
   return {
     async sendFeedback(request) {
       const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), timeoutMs);
+      const timer = setTimeout(() => controller.abort(), FEEDBACK_TIMEOUT_MS);
       try {
         const response = await fetch(url, {
           method: 'POST',
@@ -24,7 +21,7 @@ export function createHttpFeedbackSender(
       } catch (error) {
         // Expo's fetch does not name its abort errors, so only the signal identifies a timeout.
         if (controller.signal.aborted)
-          throw new Error(`POST ${url} timed out after ${timeoutMs} ms`);
+          throw new Error(`POST ${url} timed out after ${FEEDBACK_TIMEOUT_MS} ms`);
         throw error;
       } finally {
         clearTimeout(timer);

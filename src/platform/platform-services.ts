@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
-import type { Diagnostics, FeedbackSender } from './feedback-sender';
+import type { Diagnostics } from '@/schemas/feedback';
+
+import type { FeedbackSender } from './feedback-sender';
 import type { FileStorage } from './file-storage';
 import type { DateTimePickerProps, FilePicker, PhotoPicker } from './pickers';
 import type { ShareSheet } from './share-sheet';

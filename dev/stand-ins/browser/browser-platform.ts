@@ -1,6 +1,6 @@
 import { createExpoPlatform } from '@/platform/expo/expo-platform';
-import type { FeedbackRequest } from '@/platform/feedback-sender';
 import type { PlatformServices } from '@/platform/platform-services';
+import type { FeedbackRequest } from '@/schemas/feedback';
 
 import { createFakeFeedbackSender } from '../fake-feedback-sender';
 import { createFullStorage } from '../full-storage';

@@ -5,7 +5,7 @@ import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import type { Diagnostics } from '../feedback-sender';
+import type { Diagnostics } from '@/schemas/feedback';
 
 export const APP_VERSION = Constants.expoConfig?.version ?? 'Unknown';
 

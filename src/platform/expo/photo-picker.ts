@@ -14,6 +14,7 @@ import { AppError } from '@/lib/errors';
 import type { FileLocation } from '../file-storage';
 import type { PhotoPicker, PhotoSource } from '../pickers';
 import { encodePhoto } from './encode-photo';
+import { hasErrorCode } from './error-codes';
 import { deleteIfPresent, getFile } from './file-paths';
 
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
@@ -23,11 +24,14 @@ const LAUNCH_FAILURE_MESSAGES: Record<PhotoSource, string> = {
   library: "That picture couldn't be loaded from your library. Try another one.",
 };
 
-async function launchPicker(source: PhotoSource): Promise<ImagePickerResult> {
+async function launchPicker(source: PhotoSource): Promise<ImagePickerResult | 'denied'> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   try {
     return await launch(PICKER_OPTIONS);
   } catch (cause) {
+    // On Android 7 to 9, launching the camera also asks for the storage permission.
+    if (hasErrorCode(cause, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
     throw new AppError(`The image picker failed for source ${source}`, {
       userMessage: LAUNCH_FAILURE_MESSAGES[source],
       cause,
@@ -53,10 +57,9 @@ async function importPhoto(result: ImagePickerResult): Promise<FileLocation | nu
 
 export const photoPicker: PhotoPicker = {
   async pickPhoto(source) {
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
-      return { status: 'denied' };
-    }
-    const photo = await importPhoto(await launchPicker(source));
+    const result = await launchPicker(source);
+    if (result === 'denied') return { status: 'denied' };
+    const photo = await importPhoto(result);
     return photo ? { status: 'picked', photo } : { status: 'cancelled' };
   },
   async getPendingPhoto() {

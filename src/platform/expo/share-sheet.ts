@@ -4,13 +4,14 @@ import { Dimensions, Platform, Share } from 'react-native';
 
 import type { FileLocation } from '../file-storage';
 import type { ShareSheet } from '../share-sheet';
+import { hasErrorCode } from './error-codes';
 import { getFile } from './file-paths';
 
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return null;
+    if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return null;
     throw error;
   }
 }
