@@ -4,6 +4,7 @@ import { isResultConsistent } from '@/lib/winners';
 
 import {
   createStoredTextSchema,
+  createTextInputSchema,
   idSchema,
   utcTimestampSchema,
   zonedTimestampSchema,
@@ -72,3 +73,19 @@ export type Play = z.infer<typeof playSchema>;
 export interface CurrentPlay extends Play {
   snapshot: PlaySnapshot;
 }
+
+/** A current play with what a list needs to draw its cover. */
+export interface ListedPlay extends CurrentPlay {
+  gamePhotoPath: string | null;
+}
+
+/** A snapshot without the names and seats, which the services fill in. */
+export interface PlayInput extends Omit<PlaySnapshot, 'gameNameAtPlay' | 'participants'> {
+  participants: Pick<Participant, 'playerId' | 'score' | 'isWinner'>[];
+}
+
+export const requiredReasonSchema = createTextInputSchema(
+  LIMITS.reasonLength,
+  'Give a short reason.',
+);
+export const optionalReasonSchema = createTextInputSchema(LIMITS.reasonLength);

@@ -1,0 +1,23 @@
+import { appendRevisions } from '@/repositories/revision-writes';
+import type { PlayInput, PlayRevision } from '@/schemas/play';
+
+import type { ServiceContext } from '../service-context';
+import { buildSnapshot } from './build-snapshot';
+
+/** Returns the new play's id. */
+export function recordPlay(context: ServiceContext, input: PlayInput): Promise<string> {
+  return context.database.transaction().execute(async (transaction) => {
+    const play = { id: context.generateId(), createdAt: context.getCurrentTime().toISOString() };
+    const revision: PlayRevision = {
+      id: context.generateId(),
+      playId: play.id,
+      seq: 1,
+      kind: 'create',
+      reason: null,
+      recordedAt: play.createdAt,
+      snapshot: await buildSnapshot(transaction, input),
+    };
+    await appendRevisions(transaction, [play], [revision]);
+    return play.id;
+  });
+}
