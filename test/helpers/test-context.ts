@@ -1,5 +1,5 @@
 import { createNodePlatform } from '@dev/stand-ins/node-platform';
-import { createServiceContext } from '@/services/service-context';
+import { openDatabase } from '@/database/open-database';
 
 export const TEST_START_TIME = '2027-01-10T19:15:00.000Z';
 
@@ -26,11 +26,9 @@ export function createTestPlatform() {
 
 export async function createTestContext() {
   const platform = createTestPlatform();
-  return {
-    ...platform,
-    ...(await createServiceContext(platform)),
-    databaseFile: platform.databaseFile,
-  };
+  const connection = await platform.databaseFile.open();
+  const database = await openDatabase({ ...platform.databaseFile, open: async () => connection });
+  return { ...platform, connection, database };
 }
 
 export type TestContext = Awaited<ReturnType<typeof createTestContext>>;

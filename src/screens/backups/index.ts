@@ -1,0 +1,3 @@
+import { BackupsScreen } from './backups-screen';
+
+export const backupScreens = { Backups: BackupsScreen };

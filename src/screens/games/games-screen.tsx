@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+
+export function GamesScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Games" />
+    </Screen>
+  );
+}

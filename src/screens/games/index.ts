@@ -1,0 +1,3 @@
+import { GameEditScreen } from './game-edit-screen';
+
+export const gameScreens = { GameEdit: GameEditScreen };

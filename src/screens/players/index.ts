@@ -1,0 +1,3 @@
+import { PlayerEditScreen } from './player-edit-screen';
+
+export const playerScreens = { PlayerEdit: PlayerEditScreen };

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+
+export function PlaysScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Plays" />
+    </Screen>
+  );
+}
