@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import type { ComponentType } from 'react';
 
 import type { Diagnostics } from '@/schemas/feedback';
@@ -30,6 +31,8 @@ export interface PlatformServices extends CorePlatform {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   getDiagnostics(): Diagnostics;
   uses24HourClock(): boolean;
+  /** Returns 0 for Sunday, 1 for Monday, and so on. */
+  getFirstWeekday(): Day;
   openSettings(): Promise<void>;
   playSaveHaptic(): void;
 }

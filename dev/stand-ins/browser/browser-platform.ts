@@ -34,6 +34,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     filePicker: createBrowserFilePicker(files),
     shareSheet: createBrowserShareSheet(files),
     DateTimePicker: BrowserDateTimePicker,
+    getFirstWeekday: () => 1 as const,
     openSettings: async () => window.alert('On a phone, this opens Settings.'),
     playSaveHaptic: () => {},
   };

@@ -1,8 +1,9 @@
+import type { Day } from 'date-fns';
 import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { modelName, osName, osVersion } from 'expo-device';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, Weekday } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import type { Diagnostics } from '@/schemas/feedback';
@@ -27,6 +28,11 @@ export function getDiagnostics(): Diagnostics {
 
 export function uses24HourClock(): boolean {
   return getCalendars()[0].uses24hourClock ?? false;
+}
+
+export function getFirstWeekday(): Day {
+  // expo-localization numbers the weekdays from 1, and date-fns from 0.
+  return ((getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - 1) as Day;
 }
 
 export function playSaveHaptic(): void {

@@ -10,6 +10,7 @@ import {
   APP_VERSION,
   computeSha256,
   getDiagnostics,
+  getFirstWeekday,
   playSaveHaptic,
   uses24HourClock,
 } from './device';
@@ -34,6 +35,7 @@ export function createExpoPlatform(feedbackSender: FeedbackSender): PlatformServ
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     getDiagnostics,
     uses24HourClock,
+    getFirstWeekday,
     openSettings,
     playSaveHaptic,
   };
