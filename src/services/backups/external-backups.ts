@@ -1,0 +1,84 @@
+import type { FileLocation } from '@/platform/file-storage';
+import type { ShareSheet } from '@/platform/share-sheet';
+import { countRecordedPlays } from '@/repositories/ledger';
+import {
+  EXTERNAL_BACKUP_SETTING,
+  REMINDER_DISMISSAL_SETTING,
+  type BackupHeader,
+} from '@/schemas/backup';
+
+import type { ServiceContext } from '../service-context';
+import { getSetting, saveSetting } from '../settings';
+
+export const REMINDER_PLAY_COUNT = 25;
+
+export interface BackupStatus {
+  /** The creation time of the newest backup that was shared or saved outside the app. */
+  externalBackupCreatedAt: string | null;
+  unsavedPlayCount: number;
+  isReminderDue: boolean;
+}
+
+interface BackupFile {
+  location: FileLocation;
+  header: BackupHeader | null;
+}
+
+export async function getBackupStatus(context: ServiceContext): Promise<BackupStatus> {
+  const externalBackup = await getSetting(context, EXTERNAL_BACKUP_SETTING);
+  const dismissedPlayCount = await getSetting(context, REMINDER_DISMISSAL_SETTING);
+  let unsavedPlayCount = await countRecordedPlays(context.database);
+  if (externalBackup) {
+    // Merged and imported plays keep an earlier `createdAt`, so only the total reveals them.
+    unsavedPlayCount = Math.max(
+      unsavedPlayCount - externalBackup.playCount,
+      await countRecordedPlays(context.database, externalBackup.createdAt),
+    );
+  }
+  return {
+    externalBackupCreatedAt: externalBackup?.createdAt ?? null,
+    unsavedPlayCount,
+    isReminderDue: unsavedPlayCount >= dismissedPlayCount + REMINDER_PLAY_COUNT,
+  };
+}
+
+/** Hides the reminder until `REMINDER_PLAY_COUNT` more plays are unsaved. */
+export async function dismissBackupReminder(context: ServiceContext): Promise<void> {
+  const { unsavedPlayCount } = await getBackupStatus(context);
+  await saveSetting(context, REMINDER_DISMISSAL_SETTING, unsavedPlayCount);
+}
+
+/** Notes that the backup with `header` has left the app, unless a newer one already has. */
+export async function recordExternalBackup(
+  context: ServiceContext,
+  { createdAt, counts }: BackupHeader,
+): Promise<void> {
+  const previousBackup = await getSetting(context, EXTERNAL_BACKUP_SETTING);
+  // A previous time in the future came from a wrong clock, and must not block later backups.
+  const now = context.getCurrentTime().toISOString();
+  if (previousBackup && createdAt < previousBackup.createdAt && previousBackup.createdAt <= now) {
+    return;
+  }
+  await saveSetting(context, EXTERNAL_BACKUP_SETTING, { createdAt, playCount: counts.plays });
+  await saveSetting(context, REMINDER_DISMISSAL_SETTING, 0);
+}
+
+/** The share sheet does not report cancellation, so opening it counts as sharing. */
+export async function shareBackup(
+  context: ServiceContext,
+  shareSheet: ShareSheet,
+  { location, header }: BackupFile,
+): Promise<void> {
+  await shareSheet.shareFile(location, 'application/json');
+  if (header) await recordExternalBackup(context, header);
+}
+
+export async function saveBackupToDirectory(
+  context: ServiceContext,
+  saveToDirectory: NonNullable<ShareSheet['saveToDirectory']>,
+  { location, header }: BackupFile,
+): Promise<'saved' | 'cancelled'> {
+  const outcome = await saveToDirectory(location);
+  if (outcome === 'saved' && header) await recordExternalBackup(context, header);
+  return outcome;
+}

@@ -1,0 +1,44 @@
+import { groupByKey } from '@/lib/arrays';
+import { processInChunks } from '@/lib/progress';
+import { upsertGames } from '@/repositories/game-records';
+import { deleteAllRecords, selectLedgerCounts } from '@/repositories/ledger';
+import { upsertPlayers } from '@/repositories/player-records';
+import { appendRevisions } from '@/repositories/revision-writes';
+import { LAST_RESTORE_SETTING, type LedgerCounts } from '@/schemas/backup';
+import type { LedgerRecords } from '@/schemas/ledger';
+
+import type { PhotoFile } from '../backups/serialize-payload';
+import type { Operation } from '../operation';
+import { saveSetting } from '../settings';
+import { stagePhotos } from './stage-photos';
+
+export interface CommitRequest {
+  restoreId: string;
+  replacesLedger: boolean;
+  changes: LedgerRecords;
+  photos: PhotoFile[];
+}
+
+/** Stages the photos, then writes all records in one transaction. Returns the new counts. */
+export async function commitChanges(
+  operation: Operation,
+  { restoreId, replacesLedger, changes, photos }: CommitRequest,
+): Promise<LedgerCounts> {
+  const games = await stagePhotos(operation, changes.games, photos);
+  const histories = groupByKey(changes.revisions, ({ playId }) => playId);
+
+  return operation.database.transaction().execute(async (transaction) => {
+    if (replacesLedger) await deleteAllRecords(transaction);
+    await upsertGames(transaction, games);
+    // Uniqueness is checked row by row, so players who swap nicknames are first made inactive.
+    const inactivePlayers = changes.players.map((player) => ({ ...player, active: false }));
+    await upsertPlayers(transaction, inactivePlayers);
+    await upsertPlayers(transaction, changes.players);
+    await processInChunks(operation, 'Writing plays', changes.plays, (plays) => {
+      const revisions = plays.flatMap(({ id }) => histories.get(id) ?? []);
+      return appendRevisions(transaction, plays, revisions);
+    });
+    await saveSetting({ ...operation, database: transaction }, LAST_RESTORE_SETTING, restoreId);
+    return selectLedgerCounts(transaction);
+  });
+}
