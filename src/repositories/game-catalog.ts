@@ -5,11 +5,10 @@ import type { GameListItem, GameQuery } from '@/schemas/catalog';
 
 import { toGame } from './game-records';
 import { matchSearch } from './search';
+import { getLastPlayedOn } from './statistics/latest-values';
 
 const ACTIVE_PLAYS = sql`FROM plays WHERE game_id = games.id AND is_active = 1`;
 const PLAY_COUNT = sql<number>`(SELECT count(*) ${ACTIVE_PLAYS})`;
-const LAST_PLAYED_ON = sql<string | null>`
-  (SELECT played_on ${ACTIVE_PLAYS} ORDER BY played_at_ms DESC LIMIT 1)`;
 
 const ORDERINGS = {
   name: sql`search_key`,
@@ -31,7 +30,7 @@ export async function selectGameListItems(
   const rows = await database
     .selectFrom('games')
     .selectAll()
-    .select([PLAY_COUNT.as('play_count'), LAST_PLAYED_ON.as('last_played_on')])
+    .select([PLAY_COUNT.as('play_count'), getLastPlayedOn('games.id').as('last_played_on')])
     .where('id', 'in', pageIds)
     .orderBy(ordering)
     .execute();

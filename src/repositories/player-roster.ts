@@ -9,7 +9,8 @@ import { toPlayer } from './player-records';
 import { matchSearch } from './search';
 
 const PARTICIPATIONS = sql`FROM active_participants WHERE player_id = players.id`;
-const PLAY_COUNT = sql<number>`(SELECT count(*) ${PARTICIPATIONS})`;
+const PLAY_COUNT = sql<number>`coalesce(
+  (SELECT play_count FROM player_totals WHERE player_id = players.id), 0)`;
 const LAST_PLAYED_ON = sql<string | null>`(SELECT played_on FROM plays
   WHERE id = (SELECT play_id ${PARTICIPATIONS} ORDER BY played_at_ms DESC LIMIT 1))`;
 

@@ -7,10 +7,10 @@ import { collectionStatusSchema, resultModeSchema, type Game } from './game';
 import { LIMITS } from './limits';
 import type { Setting } from './setting';
 
-function createCountInputSchema(maximum: number): z.ZodType<number, string | number> {
+function createCountInputSchema(maximum: number): z.ZodType<number, string> {
   const message = `Enter a whole number from 1 to ${maximum.toLocaleString('en-US')}.`;
   return z.coerce
-    .number<string | number>(message)
+    .number<string>(message)
     .refine((count) => Number.isInteger(count) && count >= 1 && count <= maximum, message);
 }
 
@@ -58,16 +58,14 @@ export function toGameFormValues(game: Game): GameFormValues {
   };
 }
 
-const countTextSchema = z.union([z.string(), z.number()]);
-
 /** The form as typed, which may be invalid. `gameId` is null for a new game. */
 const gameDraftSchema = z.object({
   gameId: idSchema.nullable(),
   values: gameFieldsSchema.extend({
     name: z.string(),
-    minPlayers: countTextSchema,
-    maxPlayers: countTextSchema,
-    typicalMinutes: countTextSchema,
+    minPlayers: z.string(),
+    maxPlayers: z.string(),
+    typicalMinutes: z.string(),
     notes: z.string(),
   }),
 });

@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
 
 export function GameEditScreen(
-  _props: StaticScreenProps<{ gameId?: string } | undefined>,
+  _props: StaticScreenProps<{ gameId?: string; recoveredValues?: object } | undefined>,
 ): ReactElement {
   return (
     <Screen>

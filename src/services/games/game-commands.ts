@@ -1,5 +1,6 @@
 import { applyEdit } from '@/lib/apply-edit';
 import { AppError } from '@/lib/errors';
+import { parseInput } from '@/lib/parse-input';
 import { deleteGameRow } from '@/repositories/game-catalog';
 import { upsertGames } from '@/repositories/game-records';
 import type { Game } from '@/schemas/game';
@@ -10,7 +11,7 @@ import { deletePhotoIfUnreferenced, writeWithPhoto } from './game-photos';
 import { canDeleteGame, getGame } from './game-queries';
 
 export async function createGame(context: ServiceContext, values: GameFormValues): Promise<Game> {
-  const { photo, ...fields } = gameFormSchema.parse(values);
+  const { photo, ...fields } = parseInput(gameFormSchema, values);
   const createdAt = context.getCurrentTime().toISOString();
   return writeWithPhoto(context, null, photo, async (photoPath) => {
     const game = {
@@ -31,7 +32,7 @@ export async function updateGame(
   gameId: string,
   values: GameFormValues,
 ): Promise<Game> {
-  const { photo, ...fields } = gameFormSchema.parse(values);
+  const { photo, ...fields } = parseInput(gameFormSchema, values);
   const previousGame = await getGame(context, gameId);
   const updatedGame = await writeWithPhoto(context, gameId, photo, async (photoPath) => {
     const game = applyEdit(previousGame, { ...fields, photoPath }, context.getCurrentTime());

@@ -1,5 +1,6 @@
 import { applyEdit } from '@/lib/apply-edit';
 import { AppError } from '@/lib/errors';
+import { parseInput } from '@/lib/parse-input';
 import { upsertPlayers } from '@/repositories/player-records';
 import { deletePlayerRow, selectActivePlayerByNickname } from '@/repositories/player-roster';
 import type { Player } from '@/schemas/player';
@@ -26,7 +27,7 @@ export async function createPlayer(
   context: ServiceContext,
   values: PlayerFormValues,
 ): Promise<Player> {
-  const fields = playerFormSchema.parse(values);
+  const fields = parseInput(playerFormSchema, values);
   const createdAt = context.getCurrentTime().toISOString();
   const player = { id: context.generateId(), ...fields, createdAt, updatedAt: createdAt };
   return writePlayer(context, player);
@@ -38,9 +39,13 @@ export async function updatePlayer(
   playerId: string,
   values: PlayerFormValues,
 ): Promise<Player> {
-  const fields = playerFormSchema.parse(values);
+  const fields = parseInput(playerFormSchema, values);
   const player = await getPlayer(context, playerId);
   return writePlayer(context, applyEdit(player, fields, context.getCurrentTime()));
+}
+
+export function reactivatePlayer(context: ServiceContext, player: Player): Promise<Player> {
+  return updatePlayer(context, player.id, { ...player, active: true });
 }
 
 export async function deletePlayer(context: ServiceContext, playerId: string): Promise<void> {

@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { CatalogQuery, PlayerListItem } from '@/schemas/catalog';
+import { listPlayers } from '@/services/players/player-queries';
+
+import { useLedgerQuery } from './use-ledger-query';
+
+export function usePlayerList(
+  playerQuery: CatalogQuery,
+  isEnabled = true,
+): UseQueryResult<PlayerListItem[]> {
+  return useLedgerQuery(['players', playerQuery], (context) => listPlayers(context, playerQuery), {
+    isEnabled,
+    keepsPreviousData: true,
+  });
+}

@@ -1,0 +1,37 @@
+import type { CatalogSort, GameListItem, PlayActivity } from '@/schemas/catalog';
+
+import { formatDaysAgo } from './format-dates';
+import { formatCount, formatPlayerRange, joinDetails } from './format-values';
+import { COLLECTION_STATUS_LABELS } from './labels';
+import { truncateText } from './text';
+
+const MAX_QUOTED_LENGTH = 40;
+
+export const CATALOG_SORT_LABELS: Record<CatalogSort, string> = {
+  name: 'Name',
+  lastPlayed: 'Last played',
+  playCount: 'Play count',
+};
+
+/** "23 plays · 8 days ago", or "No plays yet". */
+export function formatActivity({ playCount, lastPlayedOn }: PlayActivity, now: Date): string {
+  if (lastPlayedOn === null) return 'No plays yet';
+  return joinDetails(formatCount(playCount, 'play'), formatDaysAgo(lastPlayedOn, now));
+}
+
+/** The accessible name of a listed game, with words in place of the icons. */
+export function formatGameLabel(game: GameListItem, now: Date): string {
+  return [
+    game.name,
+    `${formatPlayerRange(game)} ${game.maxPlayers === 1 ? 'player' : 'players'}`,
+    formatCount(game.typicalMinutes, 'minute'),
+    COLLECTION_STATUS_LABELS[game.collectionStatus],
+    formatActivity(game, now),
+  ].join(', ');
+}
+
+/** Quotes a search for a button or a message, shortened if it is long. */
+export function formatQuotedSearch(search: string): string {
+  const shortenedSearch = truncateText(search, MAX_QUOTED_LENGTH);
+  return `“${shortenedSearch}${shortenedSearch === search ? '' : '…'}”`;
+}
