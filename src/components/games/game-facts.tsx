@@ -7,8 +7,12 @@ import { IconText } from '@/components/ui/icon-text';
 import { formatNumber, formatPlayerRange } from '@/lib/format-values';
 import type { Game } from '@/schemas/game';
 
+interface GameFactsProps {
+  game: Pick<Game, 'minPlayers' | 'maxPlayers' | 'typicalMinutes'>;
+}
+
 /** The player range and the typical time. */
-export function GameFacts({ game }: { game: Game }): ReactElement {
+export function GameFacts({ game }: GameFactsProps): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-x-3">
       <IconText icon={Users}>{formatPlayerRange(game)}</IconText>
