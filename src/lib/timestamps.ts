@@ -38,3 +38,15 @@ export function toWallClockDate(zonedTimestamp: string): Date {
 export function getTimestampAfter(previousTimestamp: string, now: Date): string {
   return new Date(Math.max(now.getTime(), Date.parse(previousTimestamp) + 1)).toISOString();
 }
+
+/**
+ * Returns `zonedTimestamp` moved to the wall-clock time of `pickedDate`. A timestamp from another
+ * zone keeps its offset. A local one takes the device's offset on the picked date.
+ */
+export function replaceWallClockTime(zonedTimestamp: string, pickedDate: Date): string {
+  const pickedTimestamp = toZonedTimestamp(pickedDate);
+  // Pickers have no seconds, so the same minute means that the user changed nothing.
+  if (pickedTimestamp.slice(0, 16) === zonedTimestamp.slice(0, 16)) return zonedTimestamp;
+  const isLocal = toZonedTimestamp(new Date(zonedTimestamp)) === zonedTimestamp;
+  return isLocal ? pickedTimestamp : pickedTimestamp.slice(0, 19) + zonedTimestamp.slice(19);
+}

@@ -1,6 +1,6 @@
 import type { Participant, PlaySnapshot } from '@/schemas/play';
 
-import { formatNameList, formatNumber, joinDetails } from '../format-values';
+import { formatNameList, formatNumber, formatOrdinal, joinDetails } from '../format-values';
 import { COOP_OUTCOME_LABELS } from '../labels';
 import { roundScore } from '../score';
 import { isScoreMode } from '../winners';
@@ -46,4 +46,15 @@ export function formatResultDetail(snapshot: PlaySnapshot): string {
   return margin === 0
     ? `Won the tie with ${runnerUp.nicknameAtPlay}`
     : `${formatNumber(margin)} ahead of ${runnerUp.nicknameAtPlay}`;
+}
+
+/** The accessible name of a participant: "Ann, winner, 1st, score 92". */
+export function describeParticipant({
+  nicknameAtPlay,
+  isWinner,
+  score,
+  rank,
+}: RankedParticipant): string {
+  const scoreParts = score === null ? [] : [formatOrdinal(rank), `score ${formatNumber(score)}`];
+  return [nicknameAtPlay, ...(isWinner ? ['winner'] : []), ...scoreParts].join(', ');
 }

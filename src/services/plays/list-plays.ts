@@ -1,3 +1,4 @@
+import { getPlayMonth } from '@/lib/plays/month-groups';
 import {
   selectMonthTotals,
   selectPlayPage,
@@ -25,7 +26,7 @@ export async function getPlayPage(
   cursor: PlayCursor | null = null,
 ): Promise<PlayListPage> {
   const page = await selectPlayPage(database, filter, cursor, PLAY_PAGE_SIZE);
-  const months = page.plays.map(({ snapshot }) => snapshot.playedAt.slice(0, 7)).sort();
+  const months = page.plays.map(getPlayMonth).sort();
   const [firstMonth, lastMonth] = [months[0], months.at(-1)];
   const monthTotals =
     firstMonth && lastMonth ? await selectMonthTotals(database, filter, firstMonth, lastMonth) : [];
@@ -38,4 +39,19 @@ export async function listRecentPlays(
   playCount: number,
 ): Promise<ListedPlay[]> {
   return (await selectPlayPage(database, filter, null, playCount)).plays;
+}
+
+export interface PlaysOverview {
+  /** The most recent active play. */
+  latestPlay: ListedPlay | undefined;
+  /** True also if every play is voided. */
+  hasPlays: boolean;
+}
+
+export async function getPlaysOverview(context: ServiceContext): Promise<PlaysOverview> {
+  const [latestPlay] = await listRecentPlays(context, {}, 1);
+  const hasPlays =
+    latestPlay !== undefined ||
+    (await listRecentPlays(context, { includesVoided: true }, 1)).length > 0;
+  return { latestPlay, hasPlays };
 }
