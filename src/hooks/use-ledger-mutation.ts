@@ -9,8 +9,10 @@ import { queryKeys } from './query-keys';
 
 export interface MutationCallbacks<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
-  /** The default shows the error in a toast. */
+  /** Without `onError` or `showsErrorInline`, the error appears in a toast. */
   onError?: (error: Error) => void;
+  /** The caller renders `error` itself. */
+  showsErrorInline?: boolean;
 }
 
 export interface LedgerMutation<Input> {
@@ -34,7 +36,10 @@ export function useLedgerMutation<Input = void, Result = unknown>(
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: (input: Input) => writeData(context, input),
     onSuccess: (result, input) => callbacks.onSuccess?.(result, input),
-    onError: (mutationError) => (callbacks.onError ?? showError)(mutationError),
+    onError(mutationError) {
+      if (callbacks.onError) callbacks.onError(mutationError);
+      else if (!callbacks.showsErrorInline) showError(mutationError);
+    },
     onSettled() {
       isRunning.current = false;
       void queryClient.invalidateQueries({ queryKey: queryKeys.ledger() });

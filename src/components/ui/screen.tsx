@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +13,8 @@ import { mergeClasses } from './class-names';
 
 interface ContentProps extends PropsWithChildren {
   width?: ContentWidth;
+  /** Overrides the padding that centres the content, where a panel takes part of the window. */
+  sidePadding?: number;
   className?: string;
 }
 
@@ -24,10 +27,15 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
 }
 
 /** Content that does not scroll, aligned with the content that does. */
-export function ScreenSection({ width, className, children }: ContentProps): ReactElement {
-  const { sidePadding } = useLayout(width);
+export function ScreenSection({
+  width,
+  sidePadding,
+  className,
+  children,
+}: ContentProps): ReactElement {
+  const layout = useLayout(width);
   return (
-    <View className={className} style={{ paddingHorizontal: sidePadding }}>
+    <View className={className} style={{ paddingHorizontal: sidePadding ?? layout.sidePadding }}>
       {children}
     </View>
   );
@@ -36,10 +44,12 @@ export function ScreenSection({ width, className, children }: ContentProps): Rea
 /** Scrolls its children, and keeps the focused field and its error above the keyboard. */
 export function ScreenScrollView({
   width,
+  sidePadding,
   className,
   children,
   ...props
-}: ContentProps & KeyboardAwareScrollViewProps): ReactElement {
+}: ContentProps &
+  KeyboardAwareScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
@@ -50,7 +60,11 @@ export function ScreenScrollView({
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 24 }}
       {...props}
     >
-      <ScreenSection width={width} className={mergeClasses('grow gap-3', className)}>
+      <ScreenSection
+        width={width}
+        sidePadding={sidePadding}
+        className={mergeClasses('grow gap-3', className)}
+      >
         {children}
       </ScreenSection>
     </KeyboardAwareScrollView>

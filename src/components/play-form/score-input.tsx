@@ -1,0 +1,73 @@
+import { clsx } from 'clsx';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { TextInput, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { useTheme } from '@/contexts/theme-context';
+import { formatNumber } from '@/lib/format-values';
+import { parseScore } from '@/lib/score';
+
+import { setField } from './form-actions';
+import { usePlayForm } from './form-context';
+
+const CHARACTER_WIDTH = 11;
+const PADDING = 28;
+const MIN_WIDTH = 76;
+const MAX_WIDTH_FRACTION = 0.42;
+
+export interface ScoreInputProps {
+  playerId: string;
+  nickname: string;
+  isEdited: boolean;
+}
+
+/** A real text input, so hardware keyboards and pasting work, with the keypad as its keyboard. */
+export function ScoreInput({ playerId, nickname, isEdited }: ScoreInputProps): ReactElement {
+  const { form, editScore } = usePlayForm();
+  const { colors } = useTheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const inputRef = useRef<TextInput>(null);
+  const name = `scoreTexts.${playerId}` as const;
+  const text = useWatch({ control: form.control, name }) ?? '';
+
+  useEffect(() => {
+    if (isEdited) inputRef.current?.focus();
+    else inputRef.current?.blur();
+  }, [isEdited]);
+
+  const score = parseScore(text);
+  const isSum = /\d[.,]?\s*[+-]/.test(text);
+  const textWidth = text.length * CHARACTER_WIDTH * fontScale + PADDING;
+
+  return (
+    <View className="items-end">
+      <TextInput
+        ref={inputRef}
+        aria-label={`Score for ${nickname}`}
+        value={text}
+        onChangeText={(newText) => setField(form, name, newText)}
+        onFocus={() => editScore(playerId)}
+        // Any inputMode would override this and open the system keyboard.
+        showSoftInputOnFocus={false}
+        // The keypad always types at the end.
+        caretHidden
+        autoCorrect={false}
+        placeholder="–"
+        placeholderTextColor={colors.muted}
+        className={clsx(
+          'min-h-11 rounded-xl border-2 px-3 py-0 text-right font-semibold text-[1.0625rem] text-foreground outline-none',
+          isEdited ? 'border-primary bg-card' : 'border-transparent bg-secondary',
+        )}
+        style={{
+          width: Math.min(Math.max(MIN_WIDTH, textWidth), windowWidth * MAX_WIDTH_FRACTION),
+        }}
+      />
+      {isSum && score.status === 'valid' && (
+        <Text variant="caption" className="pr-3.5">
+          = {formatNumber(score.value)}
+        </Text>
+      )}
+    </View>
+  );
+}
