@@ -2,22 +2,34 @@ import { createHash } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { createSqlJsDatabaseFile } from '@dev/stand-ins/sql-js-database-file';
 import { toCanonicalJson } from '@/lib/backup/canonical-json';
-import type { FileLocation, StorageDirectory } from '@/platform/file-storage';
+import {
+  STORAGE_DIRECTORIES,
+  type FileLocation,
+  type StorageDirectory,
+} from '@/platform/file-storage';
+import type { CorePlatform } from '@/platform/platform-services';
 import { upsertGames } from '@/repositories/game-records';
 import { upsertPlayers } from '@/repositories/player-records';
 import type { Game } from '@/schemas/game';
 import type { Player } from '@/schemas/player';
-import { releaseBackup } from '@/services/backups/read-backup';
+import { readBackup, releaseBackup } from '@/services/backups/read-backup';
 import { readLedger } from '@/services/backups/read-ledger';
-import { createBackup } from '@/services/backups/stored-backups';
+import { createBackup, listStoredBackups } from '@/services/backups/stored-backups';
+import { launchApp } from '@/services/launch/launch-app';
 import { runOperation } from '@/services/operation';
 import { previewRestore } from '@/services/restore/preview-restore';
 import { restoreBackup, type RestoreMode } from '@/services/restore/restore-backup';
 import type { ServiceContext } from '@/services/service-context';
 
 import { insertGame, insertPlay, insertPlayers } from './records';
-import { createTestContext, generateTestId } from './test-context';
+import {
+  createTestContext,
+  createTestPlatform,
+  generateTestId,
+  type TestContext,
+} from './test-context';
 
 type FileOwner = Pick<ServiceContext, 'files'>;
 
@@ -133,4 +145,37 @@ export async function expectDatabaseIntegrity({ database }: ServiceContext) {
   const integrity = await sql`PRAGMA integrity_check`.execute(database);
   expect(integrity.rows).toEqual([{ integrity_check: 'ok' }]);
   expect((await sql`PRAGMA foreign_key_check`.execute(database)).rows).toEqual([]);
+}
+
+/** Captures the database and all files. Each call of the result returns a device in that state. */
+export async function captureDevice(device: Pick<TestContext, 'files' | 'databaseFile'>) {
+  const databaseBytes = device.databaseFile.exportBytes();
+  const contents = new Map<FileLocation, Buffer>();
+  for (const directory of STORAGE_DIRECTORIES) {
+    for (const name of await listFileNames(device, directory)) {
+      contents.set({ directory, name }, await readFile(device, { directory, name }));
+    }
+  }
+  return async (bytes = databaseBytes) => {
+    const platform = createTestPlatform();
+    for (const [location, content] of contents) await platform.files.writeBytes(location, content);
+    return { ...platform, databaseFile: createSqlJsDatabaseFile(platform.files, bytes) };
+  };
+}
+
+/** Fails if any listed backup or checkpoint is partial or otherwise cannot be restored. */
+export async function expectRestorableBackups(platform: CorePlatform) {
+  const operation = { ...platform, reportProgress: async () => {} };
+  for (const directory of ['backups', 'checkpoints'] as const) {
+    for (const { location, header } of await listStoredBackups(platform, directory)) {
+      expect((await readBackup(operation, location)).header).toEqual(header);
+    }
+  }
+}
+
+/** Launches the app, and fails unless its ledger opens. */
+export async function launchLedger(platform: CorePlatform) {
+  const state = await launchApp(platform);
+  if ('error' in state) throw state.error;
+  return state;
 }
