@@ -166,10 +166,8 @@ export async function captureDevice(device: Pick<TestContext, 'files' | 'databas
 /** Fails if any listed backup or checkpoint is partial or otherwise cannot be restored. */
 export async function expectRestorableBackups(platform: CorePlatform) {
   const operation = { ...platform, reportProgress: async () => {} };
-  for (const directory of ['backups', 'checkpoints'] as const) {
-    for (const { location, header } of await listStoredBackups(platform, directory)) {
-      expect((await readBackup(operation, location)).header).toEqual(header);
-    }
+  for (const { location, header } of await listStoredBackups(platform, 'backups', 'checkpoints')) {
+    expect((await readBackup(operation, location)).header).toEqual(header);
   }
 }
 

@@ -1,17 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { QueryView } from '@/components/ui/query-view';
 import { LedgerContext } from '@/contexts/ledger-context';
-import { usePlatform } from '@/contexts/platform-context';
-import { createServiceContext } from '@/services/service-context';
+import { useLaunch } from '@/hooks/use-launch';
 
-export function LaunchGate({ children }: PropsWithChildren): ReactElement {
-  const platform = usePlatform();
-  const query = useQuery({ queryKey: ['launch'], queryFn: () => createServiceContext(platform) });
-  return (
-    <QueryView query={query} skeletonHeights={[]}>
-      {(context) => <LedgerContext value={context}>{children}</LedgerContext>}
-    </QueryView>
-  );
+import { InterruptedRestoreScreen } from './interrupted-restore-screen';
+import { NewerLedgerScreen } from './newer-ledger-screen';
+import { UnreadableLedgerScreen } from './unreadable-ledger-screen';
+
+/** Renders `children` only once the ledger is open and no recovery is pending. */
+export function LaunchGate({ children }: PropsWithChildren): ReactElement | null {
+  const { state, retryLaunch, openLedger } = useLaunch();
+  switch (state?.status) {
+    case undefined:
+      return null;
+    case 'ready':
+      return <LedgerContext value={state.context}>{children}</LedgerContext>;
+    case 'interrupted':
+      return (
+        <LedgerContext value={state.context}>
+          <InterruptedRestoreScreen restore={state.restore} onResolve={() => openLedger(state.context)} />
+        </LedgerContext>
+      );
+    case 'newerSchema':
+      return <NewerLedgerScreen />;
+    case 'unreadable':
+      return <UnreadableLedgerScreen onRetry={retryLaunch} onRecover={openLedger} />;
+  }
 }

@@ -2,7 +2,6 @@ import { DamagedBackupError } from '@/lib/backup/backup-errors';
 import { areJsonValuesEqual } from '@/lib/backup/canonical-json';
 import { countRecords } from '@/lib/backup/count-records';
 import { validateRecords } from '@/lib/backup/validate-records';
-import { createProgressReporter, type ProgressOptions } from '@/lib/progress';
 import type { FileLocation } from '@/platform/file-storage';
 import type { CorePlatform } from '@/platform/platform-services';
 import { backupPhotoSchema, payloadSectionsSchema, type BackupHeader } from '@/schemas/backup';
@@ -85,15 +84,4 @@ export async function readBackup(
     await releaseBackup(operation, { photos });
     throw error;
   }
-}
-
-/** Checks a stored file before it is offered for a restore. It needs no database. */
-export async function verifyBackup(
-  platform: CorePlatform,
-  location: FileLocation,
-  options: ProgressOptions = {},
-): Promise<BackupHeader> {
-  const backup = await readBackup({ ...platform, ...createProgressReporter(options) }, location);
-  await releaseBackup(platform, backup);
-  return backup.header;
 }

@@ -24,16 +24,18 @@ function toSortKey({ header, location }: StoredBackup): string {
   return `${header?.createdAt ?? ''} ${location.name}`;
 }
 
-/** Returns the files of `directory`, newest first. It needs no database. */
+/** Returns the files of `directories`, newest first. It needs no database. */
 export async function listStoredBackups(
   { files }: CorePlatform,
-  directory: 'backups' | 'checkpoints',
+  ...directories: ('backups' | 'checkpoints')[]
 ): Promise<StoredBackup[]> {
   const backups: StoredBackup[] = [];
-  for (const { name, byteCount } of await files.listFiles(directory)) {
-    const location = { directory, name };
-    const header = await readStoredHeader(files, location);
-    backups.push({ location, byteCount, header, restoreKind: getRestoreKind(name) });
+  for (const directory of directories) {
+    for (const { name, byteCount } of await files.listFiles(directory)) {
+      const location = { directory, name };
+      const header = await readStoredHeader(files, location);
+      backups.push({ location, byteCount, header, restoreKind: getRestoreKind(name) });
+    }
   }
   return backups.sort((first, second) => compareStrings(toSortKey(second), toSortKey(first)));
 }

@@ -49,6 +49,11 @@ async function inspectLedger(context: ServiceContext): Promise<LaunchState> {
   return { status: 'ready', context };
 }
 
+/** SQLite opens a file with damaged pages, and reports them only to the query that reads them. */
+export function isCorruptionError(error: unknown): boolean {
+  return /database disk image is malformed|file is not a database/.test(String(error));
+}
+
 /** Closing fails only if the connection is already unusable, which is the goal. */
 export function closeLedger(context: ServiceContext): Promise<void> {
   return runCleanup(() => context.database.destroy());

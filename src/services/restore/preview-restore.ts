@@ -1,4 +1,5 @@
 import { countRecords } from '@/lib/backup/count-records';
+import type { RecordCounts } from '@/lib/backup/format-backup';
 import { getRetainedRecords } from '@/lib/merge/merge-by-update-time';
 import type { MergeConflict } from '@/lib/merge/merge-conflict';
 import { planMerge } from '@/lib/merge/plan-merge';
@@ -12,8 +13,6 @@ import { readBackup, releaseBackup, type VerifiedBackup } from '../backups/read-
 import { readLedger } from '../backups/read-ledger';
 import { runOperation, type Operation } from '../operation';
 import type { ServiceContext } from '../service-context';
-
-export type RecordCounts = Pick<LedgerCounts, 'games' | 'players' | 'plays'>;
 
 export interface RestorePreview {
   backup: VerifiedBackup;
