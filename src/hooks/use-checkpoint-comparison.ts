@@ -13,14 +13,18 @@ export interface CheckpointComparisonState {
   progress: Progress | null;
 }
 
-export function useCheckpointComparison(checkpoint: FileLocation | null): CheckpointComparisonState {
+export function useCheckpointComparison(
+  checkpoint: FileLocation | null,
+): CheckpointComparisonState {
   const context = useServiceContext();
   const [progress, trackProgress] = useProgress();
   const query = useQuery({
     queryKey: queryKeys.initialData(['checkpointComparison', checkpoint]),
     queryFn: checkpoint
       ? ({ signal }) =>
-          trackProgress((onProgress) => compareCheckpoint(context, checkpoint, { onProgress, signal }))
+          trackProgress((onProgress) =>
+            compareCheckpoint(context, checkpoint, { onProgress, signal }),
+          )
       : skipToken,
     gcTime: 0,
   });

@@ -23,7 +23,8 @@ export function useLedgerRecovery(onRecover: (context: ServiceContext) => void):
   const [progress, trackProgress] = useProgress();
 
   async function runRecovery(source: RecoverySource): Promise<void> {
-    const origin = source === 'pickedFile' ? (await platform.filePicker.pickFile())?.location : source;
+    const origin =
+      source === 'pickedFile' ? (await platform.filePicker.pickFile())?.location : source;
     if (!origin) return;
     const location = origin === 'emptyLedger' ? null : origin;
     onRecover(await trackProgress((onProgress) => recoverLedger(platform, location, onProgress)));

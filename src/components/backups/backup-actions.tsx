@@ -56,7 +56,13 @@ export function BackupActions({ backup, disabled }: BackupActionsProps): ReactEl
     <View className="flex-row flex-wrap gap-2 px-4 pb-4">
       {header && (
         <>
-          <Button {...buttonProps} label="Share" icon={Share} variant="tinted" onPress={() => sharing.mutate()} />
+          <Button
+            {...buttonProps}
+            label="Share"
+            icon={Share}
+            variant="tinted"
+            onPress={() => sharing.mutate()}
+          />
           {saveToDirectory && (
             <Button
               {...buttonProps}
@@ -76,7 +82,13 @@ export function BackupActions({ backup, disabled }: BackupActionsProps): ReactEl
           />
         </>
       )}
-      <Button {...buttonProps} label="Delete" icon={Trash} variant="destructiveOutline" onPress={confirmDeletion} />
+      <Button
+        {...buttonProps}
+        label="Delete"
+        icon={Trash}
+        variant="destructiveOutline"
+        onPress={confirmDeletion}
+      />
     </View>
   );
 }

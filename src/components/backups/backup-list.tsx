@@ -20,7 +20,12 @@ interface BackupListProps {
 }
 
 /** Actions expand in place, because iOS cannot present the share sheet while a modal closes. */
-export function BackupList({ backups, expandedName, onExpand, disabled }: BackupListProps): ReactElement {
+export function BackupList({
+  backups,
+  expandedName,
+  onExpand,
+  disabled,
+}: BackupListProps): ReactElement {
   return (
     <RowGroup>
       {backups.map((backup) => {

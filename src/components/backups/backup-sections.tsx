@@ -16,10 +16,16 @@ interface BackupSectionsProps {
   disabled: boolean;
 }
 
-export function BackupSections({ files, initialName, disabled }: BackupSectionsProps): ReactElement {
+export function BackupSections({
+  files,
+  initialName,
+  disabled,
+}: BackupSectionsProps): ReactElement {
   const backups = files.filter(({ location }) => location.directory === 'backups');
   const checkpoints = files.filter(({ location }) => location.directory === 'checkpoints');
-  const [expandedName, setExpandedName] = useState(initialName ?? backups[0]?.location.name ?? null);
+  const [expandedName, setExpandedName] = useState(
+    initialName ?? backups[0]?.location.name ?? null,
+  );
   const listProps = { expandedName, onExpand: setExpandedName, disabled };
   return (
     <>

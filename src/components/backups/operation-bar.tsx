@@ -18,7 +18,12 @@ interface OperationBarProps extends PropsWithChildren {
 export function suppressErrorToast(): void {}
 
 /** A bottom bar whose buttons give way to the progress of a running operation. */
-export function OperationBar({ progress, error, failureMessage, children }: OperationBarProps): ReactElement {
+export function OperationBar({
+  progress,
+  error,
+  failureMessage,
+  children,
+}: OperationBarProps): ReactElement {
   return (
     <BottomBar>
       {progress ? (
@@ -27,7 +32,9 @@ export function OperationBar({ progress, error, failureMessage, children }: Oper
         </View>
       ) : (
         <>
-          <FieldMessage message={error ? `${failureMessage} ${getUserMessage(error)}` : undefined} />
+          <FieldMessage
+            message={error ? `${failureMessage} ${getUserMessage(error)}` : undefined}
+          />
           {children}
         </>
       )}

@@ -11,12 +11,26 @@ import { getUserMessage } from '@/lib/errors';
 export function CheckpointComparison({ query, progress }: CheckpointComparisonState): ReactElement {
   if (query.data) {
     const { currentCounts, checkpointCounts } = query.data;
-    return <CountsTable columns={['Current', 'Checkpoint']} rows={toCountsRows(currentCounts, checkpointCounts)} />;
+    return (
+      <CountsTable
+        columns={['Current', 'Checkpoint']}
+        rows={toCountsRows(currentCounts, checkpointCounts)}
+      />
+    );
   }
   if (query.error) {
     return (
-      <Banner tone="error" title="The checkpoint can’t be used" message={getUserMessage(query.error)}>
-        <Button label="Check again" variant="outline" size="compact" onPress={() => query.refetch()} />
+      <Banner
+        tone="error"
+        title="The checkpoint can’t be used"
+        message={getUserMessage(query.error)}
+      >
+        <Button
+          label="Check again"
+          variant="outline"
+          size="compact"
+          onPress={() => query.refetch()}
+        />
       </Banner>
     );
   }

@@ -60,7 +60,12 @@ export function RecoveryOptions({ disabled, onChoose }: RecoveryOptionsProps): R
                 <Icon icon={ChevronRight} size={18} color="muted" />
               </Touchable>
             ))}
-            <MenuRow icon={FileUp} label="Restore from a file" disabled={disabled} onPress={() => onChoose('pickedFile')} />
+            <MenuRow
+              icon={FileUp}
+              label="Restore from a file"
+              disabled={disabled}
+              onPress={() => onChoose('pickedFile')}
+            />
           </RowGroup>
         )}
       </QueryView>

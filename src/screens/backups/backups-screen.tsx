@@ -32,14 +32,17 @@ export function BackupsScreen(): ReactElement {
     listStoredBackups(context, 'backups', 'checkpoints'),
   );
   const picking = usePickBackupFile();
-  const creation = useOperation((context, _: void, onProgress) => createBackup(context, onProgress), {
-    onSuccess(backup) {
-      setCreatedBackup(backup);
-      playSaveHaptic();
-      showSuccess('Backup created. Share it to keep it safe.');
+  const creation = useOperation(
+    (context, _: void, onProgress) => createBackup(context, onProgress),
+    {
+      onSuccess(backup) {
+        setCreatedBackup(backup);
+        playSaveHaptic();
+        showSuccess('Backup created. Share it to keep it safe.');
+      },
+      onError: suppressErrorToast,
     },
-    onError: suppressErrorToast,
-  });
+  );
 
   const createdName = createdBackup?.location.name;
   const missingPhotoGameNames = createdBackup?.missingPhotoGameNames ?? [];
@@ -69,7 +72,12 @@ export function BackupsScreen(): ReactElement {
         </RowGroup>
         <QueryView query={filesQuery} skeletonHeights={[170]}>
           {(files) => (
-            <BackupSections key={createdName} files={files} initialName={createdName} disabled={creation.isPending} />
+            <BackupSections
+              key={createdName}
+              files={files}
+              initialName={createdName}
+              disabled={creation.isPending}
+            />
           )}
         </QueryView>
       </ScreenScrollView>

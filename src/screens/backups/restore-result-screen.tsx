@@ -24,13 +24,18 @@ const TITLES: Record<RestoreKind, string> = {
   undo: 'Rolled back',
 };
 
-export function RestoreResultScreen({ route }: StaticScreenProps<{ result: RestoreResult }>): ReactElement {
+export function RestoreResultScreen({
+  route,
+}: StaticScreenProps<{ result: RestoreResult }>): ReactElement {
   const navigation = useAppNavigation();
   const { kind, checkpoint, countsBefore, countsAfter } = route.params.result;
-  const undo = useOperation((context, _: void, onProgress) => undoRestore(context, checkpoint, onProgress), {
-    onSuccess: (result) => navigation.replace('RestoreResult', { result }),
-    onError: suppressErrorToast,
-  });
+  const undo = useOperation(
+    (context, _: void, onProgress) => undoRestore(context, checkpoint, onProgress),
+    {
+      onSuccess: (result) => navigation.replace('RestoreResult', { result }),
+      onError: suppressErrorToast,
+    },
+  );
 
   return (
     <Screen>
@@ -49,7 +54,12 @@ export function RestoreResultScreen({ route }: StaticScreenProps<{ result: Resto
       </ScreenScrollView>
       <OperationBar {...undo} failureMessage="Nothing was rolled back.">
         {kind !== 'undo' && (
-          <Button label="Undo (roll back)" icon={Undo2} variant="outline" onPress={() => undo.mutate()} />
+          <Button
+            label="Undo (roll back)"
+            icon={Undo2}
+            variant="outline"
+            onPress={() => undo.mutate()}
+          />
         )}
         <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Plays' })} />
       </OperationBar>

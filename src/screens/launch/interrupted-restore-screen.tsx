@@ -19,7 +19,10 @@ interface InterruptedRestoreScreenProps {
   onResolve: () => void;
 }
 
-export function InterruptedRestoreScreen({ restore, onResolve }: InterruptedRestoreScreenProps): ReactElement {
+export function InterruptedRestoreScreen({
+  restore,
+  onResolve,
+}: InterruptedRestoreScreenProps): ReactElement {
   const { checkpoint, hasCompleted } = restore;
   const comparison = useCheckpointComparison(checkpoint);
   const [progress, trackProgress] = useProgress();
@@ -48,7 +51,11 @@ export function InterruptedRestoreScreen({ restore, onResolve }: InterruptedRest
         />
         {checkpoint && <CheckpointComparison {...comparison} />}
       </ScreenScrollView>
-      <OperationBar progress={progress} error={resolution.error} failureMessage="Nothing was changed.">
+      <OperationBar
+        progress={progress}
+        error={resolution.error}
+        failureMessage="Nothing was changed."
+      >
         {checkpoint && (
           <Button
             label="Go back to the checkpoint"
@@ -57,7 +64,11 @@ export function InterruptedRestoreScreen({ restore, onResolve }: InterruptedRest
             onPress={() => resolution.mutate(checkpoint)}
           />
         )}
-        <Button label="Keep current data" isBusy={resolution.isPending} onPress={() => resolution.mutate(null)} />
+        <Button
+          label="Keep current data"
+          isBusy={resolution.isPending}
+          onPress={() => resolution.mutate(null)}
+        />
       </OperationBar>
     </Screen>
   );

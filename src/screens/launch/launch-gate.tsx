@@ -18,7 +18,10 @@ export function LaunchGate({ children }: PropsWithChildren): ReactElement | null
     case 'interrupted':
       return (
         <LedgerContext value={state.context}>
-          <InterruptedRestoreScreen restore={state.restore} onResolve={() => openLedger(state.context)} />
+          <InterruptedRestoreScreen
+            restore={state.restore}
+            onResolve={() => openLedger(state.context)}
+          />
         </LedgerContext>
       );
     case 'newerSchema':

@@ -17,7 +17,10 @@ interface UnreadableLedgerScreenProps {
   onRecover: (context: ServiceContext) => void;
 }
 
-export function UnreadableLedgerScreen({ onRetry, onRecover }: UnreadableLedgerScreenProps): ReactElement {
+export function UnreadableLedgerScreen({
+  onRetry,
+  onRecover,
+}: UnreadableLedgerScreenProps): ReactElement {
   const recovery = useLedgerRecovery(onRecover);
   const retry = useMutation({ mutationFn: onRetry });
   const isBusy = recovery.isPending || retry.isPending;
