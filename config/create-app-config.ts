@@ -1,8 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
+import { PALETTES } from '../src/theme/palettes';
 import { PRIVACY_MANIFEST } from './privacy-manifest';
 import { withAndroidBackupExclusion } from './with-android-backup-exclusion';
+import { withAndroidThemeColors } from './with-android-theme-colors';
 import { withIosBackupExclusion } from './with-ios-backup-exclusion';
 import { withOptionalCamera } from './with-optional-camera';
 
@@ -12,8 +14,12 @@ const VARIANTS = {
   development: { name: 'Boxlid Dev', applicationId: 'app.boxlid.dev', assetDirectory: '../assets' },
 };
 
-const LIGHT_BACKGROUND = '#F2EFE9';
-const DARK_BACKGROUND = '#17212B';
+const NATIVE_PLUGINS = [
+  withAndroidBackupExclusion,
+  withAndroidThemeColors,
+  withIosBackupExclusion,
+  withOptionalCamera,
+];
 
 /** The template and the libraries declare these, and no feature uses them. */
 const UNUSED_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'];
@@ -29,7 +35,8 @@ export function createAppConfig(variant: keyof typeof VARIANTS, buildNumber = 1)
     platforms: ['ios', 'android'],
     orientation: 'default',
     userInterfaceStyle: 'automatic',
-    backgroundColor: LIGHT_BACKGROUND,
+    backgroundColor: PALETTES.light.background,
+    primaryColor: PALETTES.light.brand,
     icon: getImagePath('icon'),
     updates: { enabled: false },
     ios: {
@@ -50,7 +57,7 @@ export function createAppConfig(variant: keyof typeof VARIANTS, buildNumber = 1)
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon'),
         monochromeImage: getImagePath('adaptive-icon-monochrome'),
-        backgroundColor: LIGHT_BACKGROUND,
+        backgroundColor: PALETTES.light.background,
       },
       allowBackup: false,
       blockedPermissions: UNUSED_PERMISSIONS.map(
@@ -63,8 +70,8 @@ export function createAppConfig(variant: keyof typeof VARIANTS, buildNumber = 1)
         {
           image: getImagePath('logo'),
           imageWidth: 128,
-          backgroundColor: LIGHT_BACKGROUND,
-          dark: { image: getImagePath('logo'), backgroundColor: DARK_BACKGROUND },
+          backgroundColor: PALETTES.light.background,
+          dark: { image: getImagePath('logo'), backgroundColor: PALETTES.dark.background },
         },
       ],
       [
@@ -78,5 +85,5 @@ export function createAppConfig(variant: keyof typeof VARIANTS, buildNumber = 1)
       ],
     ],
   };
-  return withOptionalCamera(withIosBackupExclusion(withAndroidBackupExclusion(config)));
+  return NATIVE_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);
 }

@@ -1,11 +1,13 @@
 import './theme/global.css';
 
 import { useFonts } from 'expo-font';
-import type { ReactElement } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from './components/error-boundary';
 import { ConfirmProvider } from './contexts/confirm-context';
 import { PlatformContext } from './contexts/platform-context';
 import { QueryProvider } from './contexts/query-provider';
@@ -18,7 +20,14 @@ import { FONT_ASSETS } from './theme/fonts';
 
 export function App({ platform }: { platform: PlatformServices }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  if (!areFontsLoaded && !fontError) return null;
+  // If the fonts fail to load, the system font still gives a usable app.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
 
   return (
     <PlatformContext value={platform}>
@@ -27,13 +36,15 @@ export function App({ platform }: { platform: PlatformServices }): ReactElement 
           <KeyboardProvider>
             <ThemeProvider>
               <QueryProvider>
-                <ToastProvider>
-                  <ConfirmProvider>
-                    <LaunchGate>
-                      <AppNavigator />
-                    </LaunchGate>
-                  </ConfirmProvider>
-                </ToastProvider>
+                <ErrorBoundary>
+                  <ToastProvider>
+                    <ConfirmProvider>
+                      <LaunchGate>
+                        <AppNavigator />
+                      </LaunchGate>
+                    </ConfirmProvider>
+                  </ToastProvider>
+                </ErrorBoundary>
               </QueryProvider>
             </ThemeProvider>
           </KeyboardProvider>

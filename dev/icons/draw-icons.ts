@@ -1,11 +1,13 @@
+import { PALETTES } from '@/theme/palettes';
+
 const COLORS = {
-  paper: '#F2EFE9',
-  lid: '#AE4026',
+  paper: PALETTES.light.background,
+  lid: PALETTES.light.brand,
   lidEdge: '#7F2C18',
   box: '#D9B98C',
   boxShadow: '#B8935F',
   tally: '#FFF8EE',
-  strike: '#F2C14E',
+  strike: PALETTES.light.gold,
 };
 
 // The drawing is 100 units wide: a lid seen from above and slightly in front, on its box.

@@ -1,7 +1,7 @@
 /** One entry of licenses.json, which `npm run generate-licenses` writes. */
-export interface PackageLicense {
+export type PackageLicense = {
   name: string;
   /** An SPDX expression. */
   license: string;
   text: string;
-}
+};

@@ -1,6 +1,10 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Button, Modal, View } from 'react-native';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { useTheme } from '@/contexts/theme-context';
 
 import type { DateTimePickerProps } from '../pickers';
 
@@ -9,19 +13,22 @@ export function IosDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactElement {
+  const { isDark, colors } = useTheme();
   const [value, setValue] = useState(initialValue);
   return (
-    <Modal presentationStyle="formSheet" onRequestClose={onCancel}>
-      <View className="flex-1 bg-card p-4">
+    <Sheet title="Date and time" onClose={onCancel}>
+      {/* The inline calendar is about 320 pt wide, so it may use the sheet's gutters. */}
+      <View className="-mx-4 mb-3 items-center">
         <NativeDateTimePicker
           mode="datetime"
           display="inline"
           value={value}
-          onValueChange={(_event, date) => setValue(date)}
+          accentColor={colors.primary}
+          themeVariant={isDark ? 'dark' : 'light'}
+          onValueChange={(_event, pickedValue) => setValue(pickedValue)}
         />
-        <Button title="Done" onPress={() => onConfirm(value)} />
-        <Button title="Cancel" onPress={onCancel} />
       </View>
-    </Modal>
+      <Button label="Done" onPress={() => onConfirm(value)} />
+    </Sheet>
   );
 }
