@@ -37,6 +37,9 @@ export interface PlayerTotals extends WinRecord {
 }
 
 export interface Summary {
+  period: SummaryPeriod;
+  /** The first instant in the window, or null for all time. */
+  startMs: number | null;
   playCount: number;
   totalMinutes: number;
   /** One entry for each distinct game, the most played first. */

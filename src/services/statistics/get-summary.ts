@@ -15,6 +15,8 @@ export async function getSummary(context: ServiceContext, period: SummaryPeriod)
   const games = await selectGameTotals(context.database, startMs);
   const playCounts = games.map((game) => game.playCount);
   return {
+    period,
+    startMs,
     playCount: sumValues(playCounts),
     totalMinutes: sumValues(games.map((game) => game.totalMinutes)),
     games,
