@@ -1,4 +1,4 @@
-import { getMonthWeeks, getRecentWeeks } from '@/lib/statistics/calendar-weeks';
+import { getDefaultDay, getMonthWeeks, getRecentWeeks } from '@/lib/statistics/calendar-weeks';
 import { getLocalDay } from '@/lib/timestamps';
 
 function getRange(weeks: Date[][]) {
@@ -17,4 +17,13 @@ test.each([
 test('recent weeks end with the week that contains the date', () => {
   const weeks = getRecentWeeks(new Date('2027-01-07T12:00'), 3, 1);
   expect(getRange(weeks)).toEqual(['2026-12-21', '2027-01-10', 21]);
+});
+
+test.each([
+  ['2027-01', '2027-01-10'],
+  ['2026-12', '2026-12-27'],
+  ['2026-11', '2026-11-01'],
+])('the default day of %s is %s', (month, expected) => {
+  const playCounts = { '2026-12-27': 1, '2026-12-03': 2, '2027-01-02': 1 };
+  expect(getDefaultDay(month, playCounts, '2027-01-10')).toBe(expected);
 });
