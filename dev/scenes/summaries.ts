@@ -17,7 +17,7 @@ export const SCENES: Scene[] = [
   { name: 'summaries-empty', query: { ledger: 'empty' }, runSteps: openSummaries },
   {
     name: 'summaries-milestones',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openSummaries(page, 'All');
       await page.getByRole('button', { name: /^Never played/ }).scrollIntoViewIfNeeded();
     },
