@@ -11,6 +11,9 @@ export const LICENSES_PATH = path.join(PROJECT_DIRECTORY, 'src/lib/licenses/lice
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
+/** Meta publishes these without a licence file, under the same notice as React Native. */
+const META_PACKAGE_PATTERN = /^(@react-native\/|metro-runtime$)/;
+
 interface PackageManifest {
   name: string;
   license: string;
@@ -22,12 +25,17 @@ function unwrapParagraphs(text: string): string {
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 
-function readLicenseText(directory: string, { name, license }: PackageManifest): string {
+function readLicenseText(packageDirectory: string, packageName: string): string {
+  const directory = path.join(
+    PROJECT_DIRECTORY,
+    META_PACKAGE_PATTERN.test(packageName) ? 'node_modules/react-native' : packageDirectory,
+  );
   const texts = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
     .sort()
     .map((fileName) => unwrapParagraphs(readFileSync(path.join(directory, fileName), 'utf8')));
-  return texts.join('\n\n') || `${name} is published under the ${license} licence.`;
+  if (texts.length === 0) throw new Error(`Package ${packageName} has no licence file`);
+  return texts.join('\n\n');
 }
 
 /** Covers the packages in `sources`, and the direct dependencies, of which some are only native. */
@@ -38,10 +46,9 @@ export function collectLicenses(sources: string[]): PackageLicense[] {
   ]);
   const entriesByName = new Map(
     [...packageDirectories].sort().map((packageDirectory) => {
-      const directory = path.join(PROJECT_DIRECTORY, packageDirectory);
-      const manifest = readJson<PackageManifest>(path.join(directory, 'package.json'));
-      const { name, license } = manifest;
-      return [name, { name, license, text: readLicenseText(directory, manifest) }];
+      const manifestPath = path.join(PROJECT_DIRECTORY, packageDirectory, 'package.json');
+      const { name, license } = readJson<PackageManifest>(manifestPath);
+      return [name, { name, license, text: readLicenseText(packageDirectory, name) }];
     }),
   );
   return [...entriesByName.values()].sort((first, second) =>

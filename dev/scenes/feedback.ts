@@ -30,14 +30,14 @@ export const SCENES: Scene[] = [
   {
     name: 'feedback-invalid',
     query: { storage: 'full' },
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await writeFeedback(page, '', 'ann@');
       await pressButton(page, 'Review');
     },
   },
   {
     name: 'feedback-review',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await fillEveryField(page);
       await pressButton(page, 'Review');
     },

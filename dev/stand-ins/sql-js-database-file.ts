@@ -18,6 +18,16 @@ function isInTransaction(database: SqlJsDatabase): boolean {
   }
 }
 
+/** sql.js cannot export a file that is not a database, and no statement can have changed one. */
+function isReadable(database: SqlJsDatabase): boolean {
+  try {
+    database.run('PRAGMA schema_version');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function selectRows<Row>(database: SqlJsDatabase, sql: string, parameters: SqlValue[]): Row[] {
   const statement = database.prepare(sql, parameters);
   try {
@@ -45,7 +55,10 @@ export function createSqlJsDatabaseFile(
 
   function exportBytes(): Uint8Array | undefined {
     if (openDatabase) {
-      bytes = openDatabase.export();
+      if (isReadable(openDatabase)) {
+        if (isInTransaction(openDatabase)) openDatabase.run('ROLLBACK');
+        bytes = openDatabase.export();
+      }
       openDatabase.close();
       openDatabase = undefined;
     }

@@ -27,8 +27,7 @@ export function FeedbackReviewScreen({
   );
   const { mutate, isPending, isSuccess, error } = useLedgerMutation(
     (_context, request: FeedbackRequest) => sendFeedback(platform, request),
-    // The banner shows the error, in place of the default toast.
-    { onError() {} },
+    { showsErrorInline: true },
   );
 
   // A success deletes the draft, so it must not be edited while the request is in progress.

@@ -1,4 +1,3 @@
-import Archive from 'lucide-react-native/icons/archive';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
@@ -9,6 +8,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppearanceRow } from '@/components/more/appearance-row';
+import { BackupsRow } from '@/components/more/backups-row';
 import { LedgerSizeStrip } from '@/components/more/ledger-size-strip';
 import { RowGroup } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
@@ -27,7 +27,7 @@ export function MoreScreen(): ReactElement {
     <>
       <SectionHeader title="Your data" variant="label" />
       <RowGroup>
-        <MenuRow icon={Archive} label="Backups" onPress={() => navigate('Backups')} />
+        <BackupsRow onPress={() => navigate('Backups')} />
         <MenuRow
           icon={Share}
           label="Export"

@@ -1,0 +1,25 @@
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactElement } from 'react';
+
+import { MenuRow } from '@/components/ui/menu-row';
+import { useBackupStatus } from '@/hooks/use-backup-status';
+import { formatCount } from '@/lib/format-values';
+import type { BackupStatus } from '@/services/backups/external-backups';
+
+function formatStatus({ externalBackupCreatedAt, unsavedPlayCount }: BackupStatus): string {
+  if (externalBackupCreatedAt === null) return 'None saved elsewhere';
+  if (unsavedPlayCount === 0) return 'No new plays since the last';
+  return `${formatCount(unsavedPlayCount, 'play')} since the last`;
+}
+
+export function BackupsRow({ onPress }: { onPress: () => void }): ReactElement {
+  const { data: status } = useBackupStatus();
+  return (
+    <MenuRow
+      icon={Archive}
+      label="Backups"
+      value={status && formatStatus(status)}
+      onPress={onPress}
+    />
+  );
+}
