@@ -1,7 +1,65 @@
-import { openTab } from '../browser/preview-page';
+import type { Page } from '@playwright/test';
+
+import { choosePhoto, fillField, openEditor, searchTab } from '../browser/catalog-steps';
+import { openTab, pressButton } from '../browser/preview-page';
 import type { Scene } from '../browser/scene';
+
+const LONGEST_NAME =
+  'A Most Extraordinarily Long Campaign Across the Seven Kingdoms: Collector’s Edition With All Extras!';
+
+async function pressOnGamesTab(page: Page, buttonName: string | RegExp): Promise<void> {
+  await openTab(page, 'Games');
+  await pressButton(page, buttonName);
+}
 
 export const SCENES: Scene[] = [
   { name: 'games-list', runSteps: (page) => openTab(page, 'Games') },
+  { name: 'games-grid', runSteps: (page) => pressOnGamesTab(page, 'Show as grid') },
+  { name: 'games-sort', runSteps: (page) => pressOnGamesTab(page, /^Sort by/) },
+  { name: 'games-no-matches', runSteps: (page) => searchTab(page, 'Games', 'Zendo') },
   { name: 'games-empty', query: { ledger: 'empty' }, runSteps: (page) => openTab(page, 'Games') },
+  {
+    name: 'games-long-name',
+    async runSteps(page) {
+      await pressOnGamesTab(page, 'Add a game');
+      await fillField(page, 'Name', LONGEST_NAME);
+      await page.getByRole('radio', { name: 'Previously owned' }).click();
+      await choosePhoto(page);
+      await pressButton(page, 'Save');
+      await page.getByRole('status').waitFor();
+      await page.getByRole('status').waitFor({ state: 'hidden' });
+    },
+  },
+  { name: 'games-form-new', runSteps: (page) => pressOnGamesTab(page, 'Add a game') },
+  {
+    name: 'games-form-errors',
+    async runSteps(page) {
+      await pressOnGamesTab(page, 'Add a game');
+      await fillField(page, 'Min players', '5');
+      await fillField(page, 'Typical minutes', '2000');
+      await pressButton(page, 'Save');
+    },
+  },
+  {
+    name: 'games-form-camera-denied',
+    query: { camera: 'denied' },
+    async runSteps(page) {
+      await pressOnGamesTab(page, 'Add a game');
+      await pressButton(page, 'Take photo');
+    },
+  },
+  {
+    name: 'games-form-photo',
+    async runSteps(page) {
+      await openEditor(page, 'Games', 'Wingspan');
+      await choosePhoto(page);
+    },
+  },
+  {
+    name: 'games-form-delete-refused',
+    async runSteps(page) {
+      await openEditor(page, 'Games', 'Wingspan');
+      await pressButton(page, 'Delete game');
+    },
+  },
 ];

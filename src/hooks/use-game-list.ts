@@ -21,7 +21,7 @@ function flattenPages({ pages }: InfiniteData<GamePage>): GameListItem[] {
   return pages.flatMap(({ games }) => games);
 }
 
-export function useGameList(gameQuery: GameQuery, isEnabled = true): GameList {
+export function useGameList(gameQuery: GameQuery): GameList {
   const context = useServiceContext();
   const query = useInfiniteQuery({
     queryKey: queryKeys.ledger(['games', gameQuery]),
@@ -30,7 +30,6 @@ export function useGameList(gameQuery: GameQuery, isEnabled = true): GameList {
     getNextPageParam: ({ nextOffset }) => nextOffset,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    enabled: isEnabled,
     subscribed: useIsFocused(),
   });
 

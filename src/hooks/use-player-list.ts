@@ -5,12 +5,8 @@ import { listPlayers } from '@/services/players/player-queries';
 
 import { useLedgerQuery } from './use-ledger-query';
 
-export function usePlayerList(
-  playerQuery: CatalogQuery,
-  isEnabled = true,
-): UseQueryResult<PlayerListItem[]> {
+export function usePlayerList(playerQuery: CatalogQuery): UseQueryResult<PlayerListItem[]> {
   return useLedgerQuery(['players', playerQuery], (context) => listPlayers(context, playerQuery), {
-    isEnabled,
     keepsPreviousData: true,
   });
 }

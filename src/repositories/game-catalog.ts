@@ -41,11 +41,6 @@ export async function selectGameListItems(
   }));
 }
 
-export async function selectGameCount(database: Database): Promise<number> {
-  const query = database.selectFrom('games').select(database.fn.countAll<number>().as('count'));
-  return (await query.executeTakeFirstOrThrow()).count;
-}
-
 /** Superseded and voided revisions count too. */
 export async function hasGameRevisions(database: Database, gameId: string): Promise<boolean> {
   const query = database.selectFrom('play_revisions').select('id').where('game_id', '=', gameId);

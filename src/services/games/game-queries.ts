@@ -1,10 +1,7 @@
 import { AppError } from '@/lib/errors';
-import {
-  hasGameRevisions,
-  selectGameCount,
-  selectGameListItems,
-} from '@/repositories/game-catalog';
+import { hasGameRevisions, selectGameListItems } from '@/repositories/game-catalog';
 import { selectGamesByIds } from '@/repositories/game-records';
+import { selectRowCount } from '@/repositories/row-count';
 import type { GamePage, GameQuery } from '@/schemas/catalog';
 import type { Game } from '@/schemas/game';
 
@@ -22,7 +19,7 @@ export async function listGames(
 }
 
 export function countGames({ database }: ServiceContext): Promise<number> {
-  return selectGameCount(database);
+  return selectRowCount(database, 'games');
 }
 
 export async function getGame({ database }: ServiceContext, gameId: string): Promise<Game> {

@@ -1,6 +1,7 @@
 import { AppError } from '@/lib/errors';
 import { selectPlayersByIds } from '@/repositories/player-records';
 import { hasPlayerRevisions, selectPlayerListItems } from '@/repositories/player-roster';
+import { selectRowCount } from '@/repositories/row-count';
 import type { CatalogQuery, PlayerListItem } from '@/schemas/catalog';
 import type { Player } from '@/schemas/player';
 
@@ -12,6 +13,10 @@ export function listPlayers(
   query: CatalogQuery = {},
 ): Promise<PlayerListItem[]> {
   return selectPlayerListItems(database, query);
+}
+
+export function countPlayers({ database }: ServiceContext): Promise<number> {
+  return selectRowCount(database, 'players');
 }
 
 export async function getPlayer({ database }: ServiceContext, playerId: string): Promise<Player> {

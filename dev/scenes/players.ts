@@ -1,0 +1,23 @@
+import { fillField, openEditor, searchTab } from '../browser/catalog-steps';
+import { openTab, pressButton } from '../browser/preview-page';
+import type { Scene } from '../browser/scene';
+
+export const SCENES: Scene[] = [
+  { name: 'players-list', runSteps: (page) => openTab(page, 'Players') },
+  { name: 'players-no-matches', runSteps: (page) => searchTab(page, 'Players', 'Quinn') },
+  {
+    name: 'players-empty',
+    query: { ledger: 'empty' },
+    runSteps: (page) => openTab(page, 'Players'),
+  },
+  {
+    name: 'players-form-duplicate',
+    async runSteps(page) {
+      await openTab(page, 'Players');
+      await pressButton(page, 'Add a player');
+      await fillField(page, 'Nickname', 'ann');
+      await pressButton(page, 'Save');
+    },
+  },
+  { name: 'players-form-edit', runSteps: (page) => openEditor(page, 'Players', 'Ann') },
+];
