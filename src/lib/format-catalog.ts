@@ -13,10 +13,10 @@ export const CATALOG_SORT_LABELS: Record<CatalogSort, string> = {
   playCount: 'Play count',
 };
 
-/** "23 plays · 8 days ago", or "No plays yet". */
+/** "23 plays · latest 8 days ago", or "No plays yet". */
 export function formatActivity({ playCount, lastPlayedOn }: PlayActivity, now: Date): string {
   if (lastPlayedOn === null) return 'No plays yet';
-  return joinDetails(formatCount(playCount, 'play'), formatDaysAgo(lastPlayedOn, now));
+  return joinDetails(formatCount(playCount, 'play'), `latest ${formatDaysAgo(lastPlayedOn, now)}`);
 }
 
 /** The accessible name of a listed game, with words in place of the icons. */

@@ -33,13 +33,9 @@ export const GameRow = memo(function GameRow({ game, onPress }: GameItemProps): 
         <Text font="semibold" numberOfLines={2}>
           {game.name}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <View className="shrink gap-0.5">
-            <GameFacts game={game} />
-            <Text variant="caption">{formatActivity(game, now)}</Text>
-          </View>
-          <GameStatusBadge game={game} />
-        </View>
+<View className="flex-row flex-wrap items-center justify-between gap-x-2">
+<GameFacts game={game} /><GameStatusBadge game={game} /></View>
+<Text variant="caption">{formatActivity(game, now)}</Text>
       </View>
     </Touchable>
   );
