@@ -9,7 +9,8 @@ import { buildSnapshot } from './build-snapshot';
 import { generateLedger, LARGE_LEDGER_SIZE } from './generate-ledger';
 import { createRandom } from './random';
 
-const SEED = 7;
+/** Gives the first games and players ids that select distinct cover and avatar colours. */
+const SEED = 13_826;
 
 interface RecentPlay extends Pick<PlayHistory, 'edits'> {
   gameName: string;

@@ -9,7 +9,7 @@ interface FactRowProps {
   icon: LucideIcon;
   label: string;
   value: string;
-  /** Explains the term in one line. */
+  /** Explains the term in one line. A row that has one shows `value` as a large figure. */
   description?: string;
 }
 
@@ -24,16 +24,16 @@ export function FactRow({ icon, label, value, description }: FactRowProps): Reac
     >
       <IconTile icon={icon} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text font="medium" className="shrink">
-            {label}
-          </Text>
-          <Text font="semibold" className="shrink">
-            {value}
-          </Text>
-        </View>
+        <Text font="medium">{label}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
+      <Text
+        variant={description ? 'title' : 'body'}
+        font={description ? 'display' : 'semibold'}
+        className="max-w-[42%] text-right"
+      >
+        {value}
+      </Text>
     </View>
   );
 }

@@ -54,7 +54,7 @@ export function PeriodFigures({ summary }: { summary: Summary }): ReactElement {
           <MenuRow
             icon={List}
             label="See these plays"
-            value={joinDetails(
+            description={joinDetails(
               formatCount(playCount, 'play'),
               totalMinutes > 0 && formatDuration(totalMinutes),
             )}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { FieldMessage } from '@/components/ui/field-message';
 import { Input } from '@/components/ui/input';
@@ -12,7 +12,15 @@ import { MINUTES_STEP } from '@/schemas/tonight';
 import { CriterionRow } from './criterion-row';
 
 const ERROR_MESSAGE = `Enter a whole number from 1 to ${formatNumber(LIMITS.minutes)}.`;
-const INPUT_WIDTH = 88;
+const INPUT_WIDTH = 96;
+const INPUT_STYLE: TextStyle = {
+  fontFamily: 'PlayfairDisplay_700Bold',
+  fontSize: 26,
+  fontVariant: ['lining-nums'],
+  textAlign: 'center',
+  paddingTop: 0,
+  paddingBottom: 4,
+};
 
 interface MinutesStepperProps {
   minutes: number;
@@ -62,14 +70,7 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
             isInvalid={isInvalid}
             onChangeText={changeText}
             onBlur={() => setDraft(undefined)}
-            style={{
-              fontFamily: 'PlayfairDisplay_700Bold',
-              fontSize: 26,
-              fontVariant: ['lining-nums'],
-              textAlign: 'center',
-              paddingTop: 0,
-              paddingBottom: 4,
-            }}
+            style={INPUT_STYLE}
           />
         </View>
       </CriterionRow>
