@@ -69,7 +69,7 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
             value={text}
             isInvalid={isInvalid}
             onChangeText={changeText}
-            onBlur={() => setDraft(undefined)}
+            onBlur={() => !isInvalid && setDraft(undefined)}
             style={INPUT_STYLE}
           />
         </View>

@@ -30,7 +30,7 @@ export function OwnedGameList({ games, header }: OwnedGameListProps): ReactEleme
       width="wide"
       numColumns={isWide ? 2 : 1}
       data={games}
-      keyExtractor={({ id }) => id}
+      // No keyExtractor: rows keyed by id keep their old focus order when the matches change.
       renderItem={renderItem}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
     />

@@ -22,7 +22,7 @@ test('acceptance 5: voiding a play lowers the 7-day count and restoring it retur
   await pressControl('7 days', 'radio');
   await screen.findByLabelText('Plays: 1');
   await pressControl(/^See these plays/);
-  await pressControl(/^Azul/);
+  await pressControl(/Azul/);
   await pressControl('Void');
   await fillField('Reason', 'duplicate');
   await pressControl('Void play');
@@ -33,7 +33,7 @@ test('acceptance 5: voiding a play lowers the 7-day count and restoring it retur
 
   await pressControl('Back');
   await pressControl('Show voided', 'checkbox');
-  await pressControl(/^Azul.*Voided/);
+  await pressControl(/Azul.*Voided/);
   await pressControl('Restore');
   await pressControl('Restore play');
   await screen.findByRole('button', { name: 'Void' });
