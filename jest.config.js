@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'kysely',
+  'uuid',
 ];
 
 const sharedConfig = {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { renderScreenBoundary } from '@/components/error-boundary';
 import { backupScreens } from '@/screens/backups';
 import { gameScreens } from '@/screens/games';
 import { GamesScreen } from '@/screens/games/games-screen';
@@ -19,6 +20,7 @@ import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: renderScreenBoundary,
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Plays: PlaysScreen,
@@ -31,6 +33,7 @@ const Tabs = createBottomTabNavigator({
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: renderScreenBoundary,
   screens: {
     Tabs,
     ...playScreens,

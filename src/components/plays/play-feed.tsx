@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BackupReminder } from '@/components/backups/backup-reminder';
 import { Button } from '@/components/ui/button';
 import type { ListedPlay } from '@/schemas/play';
 
@@ -27,6 +28,7 @@ export function PlayFeed({ latestPlay }: { latestPlay: ListedPlay | undefined })
         <View className="gap-2">
           {!isNarrowed && <DraftBanner />}
           {!isNarrowed && latestPlay && <LatestPlayCard play={latestPlay} />}
+          {!isNarrowed && <BackupReminder />}
           <PlayFilters selection={selection} onChange={setSelection} />
         </View>
       }

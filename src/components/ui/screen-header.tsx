@@ -25,7 +25,9 @@ export function ScreenHeader({ title, leading, trailing, width }: ScreenHeaderPr
       className="flex-row items-center gap-2 pb-3"
       style={{ paddingTop: insets.top + 8, paddingHorizontal: sidePadding }}
     >
-      <View className="min-h-11 min-w-11 grow flex-row">{leading}</View>
+      <View className="grow flex-row">
+        <View className="min-h-11 min-w-11">{leading}</View>
+      </View>
       {title ? (
         <Text
           variant="unsized"
@@ -38,7 +40,9 @@ export function ScreenHeader({ title, leading, trailing, width }: ScreenHeaderPr
           {title}
         </Text>
       ) : null}
-      <View className="min-w-11 grow flex-row justify-end">{trailing}</View>
+      <View className="grow flex-row justify-end">
+        <View className="min-w-11">{trailing}</View>
+      </View>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactElement } from 'react';
 
+import { PlayCalendar } from '@/components/calendar/play-calendar';
 import { NoPlaysState } from '@/components/plays/no-plays-state';
 import { PlayFeed } from '@/components/plays/play-feed';
 import { FloatingButton } from '@/components/ui/floating-button';
@@ -30,7 +31,7 @@ export function PlaysScreen(): ReactElement {
           hasPlays && (
             <IconButton
               icon={showsCalendar ? List : CalendarDays}
-              label={showsCalendar ? 'Show list' : 'Show calendar'}
+              label={showsCalendar ? 'List' : 'Calendar'}
               onPress={() => setShowsCalendar(!showsCalendar)}
             />
           )
@@ -48,7 +49,7 @@ export function PlaysScreen(): ReactElement {
       <QueryView query={query} skeletonHeights={[150, 36, 74, 74, 74]} width="wide">
         {({ latestPlay }) => {
           if (!hasPlays) return <NoPlaysState />;
-          return showsCalendar ? null : <PlayFeed latestPlay={latestPlay} />;
+          return showsCalendar ? <PlayCalendar /> : <PlayFeed latestPlay={latestPlay} />;
         }}
       </QueryView>
       {hasPlays && (
