@@ -11,7 +11,7 @@ async function openCalendar() {
   await insertPlay(context, game, players, { playedAt: '2027-01-02T23:30:00-08:00' });
   await insertPlay(context, oldGame, players, { playedAt: '2026-12-27T20:00:00+00:00' });
   await renderApp(context);
-  await pressControl('Show calendar');
+  await pressControl('Calendar');
 }
 
 test('a day counts and lists the plays of its wall-clock date in any zone', async () => {
