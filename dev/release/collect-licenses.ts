@@ -19,9 +19,12 @@ interface PackageManifest {
   license: string;
 }
 
-/** Joins hard-wrapped lines, so that the text wraps to the screen. */
+/** Joins hard-wrapped lines and drops rulers, so that the text wraps to the screen. */
 function unwrapParagraphs(text: string): string {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[-=]{3,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

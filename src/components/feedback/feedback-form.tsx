@@ -38,8 +38,7 @@ export function FeedbackForm({ initialDraft, onReview }: FeedbackFormProps): Rea
       />
       <ScreenScrollView className="gap-4">
         <Text color="muted">
-          Found a problem, or have an idea? You’ll see exactly what will be sent before it leaves
-          this device.
+          Found a problem, or have an idea? You’ll review everything before it’s sent.
         </Text>
         <FormTextField
           control={form.control}

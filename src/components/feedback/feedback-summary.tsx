@@ -36,7 +36,7 @@ export function FeedbackSummary({ request }: { request: FeedbackRequest }): Reac
         tone="success"
         icon={ShieldCheck}
         title="Only this will be sent"
-        message="Your games, players and plays stay on this device."
+        message="Your ledger stays on this device."
       />
       <RowGroup>
         <SummaryRow label="Message">

@@ -7,9 +7,10 @@ import { formatCount } from '@/lib/format-values';
 import type { BackupStatus } from '@/services/backups/external-backups';
 
 function formatStatus({ externalBackupCreatedAt, unsavedPlayCount }: BackupStatus): string {
-  if (externalBackupCreatedAt === null) return 'None saved elsewhere';
-  if (unsavedPlayCount === 0) return 'No new plays since the last';
-  return `${formatCount(unsavedPlayCount, 'play')} since the last`;
+  const hasExternalBackup = externalBackupCreatedAt !== null;
+  if (unsavedPlayCount === 0) return hasExternalBackup ? 'All plays backed up' : '';
+  const playCount = formatCount(unsavedPlayCount, 'play');
+  return hasExternalBackup ? `${playCount} since the last` : `${playCount} not backed up`;
 }
 
 export function BackupsRow({ onPress }: { onPress: () => void }): ReactElement {
