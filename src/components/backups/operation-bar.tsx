@@ -14,9 +14,6 @@ interface OperationBarProps extends PropsWithChildren {
   failureMessage: string;
 }
 
-/** For a mutation whose error an `OperationBar` shows, in place of the default toast. */
-export function suppressErrorToast(): void {}
-
 /** A bottom bar whose buttons give way to the progress of a running operation. */
 export function OperationBar({
   progress,

@@ -17,7 +17,7 @@ import { restoreBackup, type RestoreMode } from '@/services/restore/restore-back
 
 import { CountsTable, toCountsRows } from './counts-table';
 import { NoteList } from './note-list';
-import { OperationBar, suppressErrorToast } from './operation-bar';
+import { OperationBar } from './operation-bar';
 import { RestoreModePicker } from './restore-mode-picker';
 
 export function RestoreForm({ preview }: { preview: RestorePreview }): ReactElement {
@@ -35,7 +35,7 @@ export function RestoreForm({ preview }: { preview: RestorePreview }): ReactElem
         platform.playSaveHaptic();
         navigation.replace('RestoreResult', { result });
       },
-      onError: suppressErrorToast,
+      showsErrorInline: true,
     },
   );
   const conflictNotes = useMemo(

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import { BackupSections } from '@/components/backups/backup-sections';
 import { BackupStatusBanner } from '@/components/backups/backup-status-banner';
-import { OperationBar, suppressErrorToast } from '@/components/backups/operation-bar';
+import { OperationBar } from '@/components/backups/operation-bar';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
@@ -40,7 +40,7 @@ export function BackupsScreen(): ReactElement {
         playSaveHaptic();
         showSuccess('Backup created. Share it to keep it safe.');
       },
-      onError: suppressErrorToast,
+      showsErrorInline: true,
     },
   );
 

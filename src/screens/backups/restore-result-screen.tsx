@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { CountsTable, toCountsRows } from '@/components/backups/counts-table';
-import { OperationBar, suppressErrorToast } from '@/components/backups/operation-bar';
+import { OperationBar } from '@/components/backups/operation-bar';
 import { StatusCard } from '@/components/backups/status-card';
 import { Button } from '@/components/ui/button';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
@@ -33,7 +33,7 @@ export function RestoreResultScreen({
     (context, _: void, onProgress) => undoRestore(context, checkpoint, onProgress),
     {
       onSuccess: (result) => navigation.replace('RestoreResult', { result }),
-      onError: suppressErrorToast,
+      showsErrorInline: true,
     },
   );
 

@@ -1,7 +1,7 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 
-import { OperationBar, suppressErrorToast } from '@/components/backups/operation-bar';
+import { OperationBar } from '@/components/backups/operation-bar';
 import { StatusCard } from '@/components/backups/status-card';
 import { CheckpointComparison } from '@/components/launch/checkpoint-comparison';
 import { Button } from '@/components/ui/button';
@@ -31,7 +31,7 @@ export function InterruptedRestoreScreen({
       chosenCheckpoint
         ? trackProgress((onProgress) => undoRestore(context, chosenCheckpoint, onProgress))
         : keepCurrentLedger(context, restore),
-    { onSuccess: onResolve, onError: suppressErrorToast },
+    { onSuccess: onResolve, showsErrorInline: true },
   );
 
   const noun = restore.kind === 'import' ? 'import' : 'restore';

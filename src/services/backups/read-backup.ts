@@ -62,10 +62,12 @@ async function verifyDocument(
   const photoFileNames = photos.map(({ fileName }) => fileName);
   const records = await validateRecords(operation, sections, photoFileNames);
   // The photos are read back from disk here, so the checksum also covers the extracted files.
-  const bytes = await serializePayload(operation, { ...sections, photos });
-  if ((await operation.computeSha256(bytes)) !== header.sha256) {
-    throw new DamagedBackupError('sha256 does not match payload');
-  }
+  const sha256 = await serializePayload(
+    operation,
+    { ...sections, photos },
+    operation.computeSha256,
+  );
+  if (sha256 !== header.sha256) throw new DamagedBackupError('sha256 does not match payload');
   return { header, records };
 }
 

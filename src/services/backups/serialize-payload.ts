@@ -1,5 +1,6 @@
 import { OversizedBackupError } from '@/lib/backup/backup-errors';
 import { toCanonicalJson } from '@/lib/backup/canonical-json';
+import { withPooledBuffer } from '@/lib/backup/pooled-buffer';
 import type { UncheckedRecords } from '@/lib/backup/validate-records';
 import { processInChunks } from '@/lib/progress';
 import type { FileLocation } from '@/platform/file-storage';
@@ -71,23 +72,25 @@ async function readSegment({ files }: FileOperation, segment: Segment): Promise<
 }
 
 /**
- * Returns the canonical bytes that `sha256` covers, for both writing and verifying a backup. They
- * are one buffer, because the native SHA-256 is not incremental, but never one string.
+ * Passes the canonical bytes that `sha256` covers to `consumeBytes`, for both writing and verifying
+ * a backup. They are one buffer, because the native SHA-256 is not incremental, but never one string.
  */
-export async function serializePayload(
+export async function serializePayload<Result>(
   operation: FileOperation,
   payload: Payload,
-): Promise<Uint8Array> {
+  consumeBytes: (bytes: Uint8Array) => Promise<Result>,
+): Promise<Result> {
   const segments = await toSegments(operation, payload);
   const byteCount = segments.reduce((total, segment) => total + getByteCount(segment), 0);
   if (byteCount > MAX_BACKUP_BYTES) throw new OversizedBackupError(byteCount);
 
-  const buffer = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const segment of segments) {
-    await operation.reportProgress('Calculating the checksum', offset / byteCount);
-    buffer.set(await readSegment(operation, segment), offset);
-    offset += getByteCount(segment);
-  }
-  return buffer;
+  return withPooledBuffer(byteCount, async (bytes) => {
+    let offset = 0;
+    for (const segment of segments) {
+      await operation.reportProgress('Calculating the checksum', offset / byteCount);
+      bytes.set(await readSegment(operation, segment), offset);
+      offset += getByteCount(segment);
+    }
+    return consumeBytes(bytes);
+  });
 }

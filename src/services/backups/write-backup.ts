@@ -4,14 +4,14 @@ import { countRecords } from '@/lib/backup/count-records';
 import { validateRecords } from '@/lib/backup/validate-records';
 import { AppError } from '@/lib/errors';
 import type { FileLocation } from '@/platform/file-storage';
-import { MAX_BACKUP_BYTES, type BackupHeader } from '@/schemas/backup';
+import { MAX_BACKUP_BYTES, type BackupHeader, type LedgerCounts } from '@/schemas/backup';
 import type { LedgerRecords } from '@/schemas/ledger';
 
 import { deleteFilesQuietly } from '../file-cleanup';
 import type { FileOperation } from '../operation';
 import { createHeader, formatFilePrefix, readStoredHeader } from './backup-header';
 import { listGamePhotos } from './game-photos';
-import { encodeText, serializePayload, type Payload } from './serialize-payload';
+import { encodeText, serializePayload } from './serialize-payload';
 
 export interface WrittenBackup {
   location: FileLocation;
@@ -33,12 +33,12 @@ function createVerificationError(message: string, cause?: unknown): AppError {
 async function writeVerifiedFile(
   operation: FileOperation,
   location: FileLocation,
-  payload: Payload,
+  counts: LedgerCounts,
+  bytes: Uint8Array,
 ): Promise<BackupHeader> {
   const { files } = operation;
-  const bytes = await serializePayload(operation, payload);
   const sha256 = await operation.computeSha256(bytes);
-  const header = await createHeader(operation, countRecords(payload), sha256);
+  const header = await createHeader(operation, counts, sha256);
   const prefix = encodeText(formatFilePrefix(header));
   const suffix = encodeText('}');
   const byteCount = prefix.length + bytes.length + suffix.length;
@@ -88,7 +88,9 @@ export async function writeBackup(
 
   const partialFile: FileLocation = { directory: 'temporary', name: `${destination.name}.partial` };
   try {
-    const header = await writeVerifiedFile(operation, partialFile, payload);
+    const header = await serializePayload(operation, payload, (bytes) =>
+      writeVerifiedFile(operation, partialFile, countRecords(payload), bytes),
+    );
     await operation.files.moveFile(partialFile, destination);
     return { location: destination, header, missingPhotoGameNames };
   } catch (error) {
