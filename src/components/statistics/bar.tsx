@@ -24,7 +24,8 @@ export function Bar({ fraction, hasTrack }: BarProps): ReactElement {
   const targetWidth = fraction > 0 ? Math.max(HEIGHT, fraction * totalWidth) : 0;
   const width = useSharedValue(0);
   useEffect(() => width.set(withTiming(targetWidth, TRANSITION)), [width, targetWidth]);
-  const animatedProps = useAnimatedProps(() => ({ width: width.get() }), [width]);
+  // The first frame's timestamp can precede the animation's start, which eases below 0.
+  const animatedProps = useAnimatedProps(() => ({ width: Math.max(0, width.get()) }), [width]);
 
   return (
     <View aria-hidden onLayout={({ nativeEvent }) => setTotalWidth(nativeEvent.layout.width)}>

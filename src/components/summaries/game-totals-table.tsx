@@ -11,7 +11,7 @@ import { formatCount, formatNumber } from '@/lib/format-values';
 import type { GameTotals } from '@/schemas/statistics';
 
 const PLAYS_COLUMN = 'min-w-[16%] text-right';
-const MINUTES_COLUMN = 'min-w-[22%] text-right';
+const MINUTES_COLUMN = 'min-w-[26%] text-right';
 
 const GameTotalsRow = memo(function GameTotalsRow({ totals }: { totals: GameTotals }) {
   const navigation = useAppNavigation();
@@ -23,7 +23,7 @@ const GameTotalsRow = memo(function GameTotalsRow({ totals }: { totals: GameTota
       className="flex-row items-center gap-2 border-t border-border py-2"
     >
       <GameCover game={{ id: gameId, name, photoPath }} size={36} className="mr-1 rounded-lg" />
-      <Text font="medium" numberOfLines={2} className="flex-1">
+      <Text font="medium" numberOfLines={2} className="min-w-0 flex-1">
         {name}
       </Text>
       <Text font="bold" className={PLAYS_COLUMN}>

@@ -49,7 +49,7 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
     <View className="gap-1.5">
       <CriterionRow
         label="Time"
-        unit="minutes"
+        unit="min"
         stepper={
           <StepperButtons
             decrementLabel="Less time"
