@@ -81,7 +81,7 @@ export interface FindingGroup {
 }
 
 export interface FindingSection {
-  title: string;
+  title: 'Left out' | 'Adjusted' | 'To check';
   groups: FindingGroup[];
 }
 
@@ -98,11 +98,12 @@ export function describeFindings(findings: Finding[]): FindingSection[] {
       },
     );
 
-  return [
+  const sections: FindingSection[] = [
     { title: 'Left out', groups: toGroups(OMISSIONS) },
     { title: 'Adjusted', groups: toGroups(ADJUSTMENTS) },
     { title: 'To check', groups: toGroups(ASSUMPTIONS) },
-  ].filter(({ groups }) => groups.length > 0);
+  ];
+  return sections.filter(({ groups }) => groups.length > 0);
 }
 
 /** Returns the day of a play and the finding's detail. It may be empty. */

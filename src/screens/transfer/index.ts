@@ -1,4 +1,9 @@
 import { ExportScreen } from './export-screen';
+import { ImportPreviewScreen } from './import-preview-screen';
 import { ImportScreen } from './import-screen';
 
-export const transferScreens = { Export: ExportScreen, Import: ImportScreen };
+export const transferScreens = {
+  Export: ExportScreen,
+  Import: ImportScreen,
+  ImportPreview: ImportPreviewScreen,
+};

@@ -3,7 +3,7 @@ import { formatPlayText } from '@/lib/export/format-play-text';
 import { processInChunks, type ProgressOptions } from '@/lib/progress';
 import { getLocalDay } from '@/lib/timestamps';
 import type { FileLocation } from '@/platform/file-storage';
-import { selectActiveRevisionIds } from '@/repositories/export-order';
+import { selectActiveRevisionIds } from '@/repositories/exported-plays';
 import { selectRevisions } from '@/repositories/revision-reads';
 import type { PlayRevision } from '@/schemas/play';
 
@@ -21,7 +21,6 @@ export interface ExportRequest {
 export interface ExportedFile {
   location: FileLocation;
   mimeType: string;
-  playCount: number;
 }
 
 interface ExportLayout {
@@ -47,7 +46,7 @@ async function writePlays(
   operation: Operation,
   location: FileLocation,
   { format, uses24HourClock }: ExportRequest,
-): Promise<number> {
+): Promise<void> {
   const { database, files } = operation;
   const { header, formatPlays } = LAYOUTS[format];
   const encoder = new TextEncoder();
@@ -63,7 +62,6 @@ async function writePlays(
       encoder.encode(formatPlays(orderedRevisions, uses24HourClock)),
     );
   });
-  return revisionIds.length;
 }
 
 /** Writes the latest version of every active play, oldest first, to a temporary file. */
@@ -78,7 +76,8 @@ export function exportPlays(
 
   return runOperation(context, options, async (operation) => {
     try {
-      return { location, mimeType, playCount: await writePlays(operation, location, request) };
+      await writePlays(operation, location, request);
+      return { location, mimeType };
     } catch (error) {
       await deleteFilesQuietly(operation.files, [location]);
       throw error;

@@ -4,7 +4,8 @@ import type { ProgressListener, ProgressOptions } from '@/lib/progress';
 import type { FileLocation } from '@/platform/file-storage';
 
 import { readLedger } from '../backups/read-ledger';
-import { runOperation } from '../operation';
+import { deleteFilesQuietly } from '../file-cleanup';
+import { runOperation, type Operation } from '../operation';
 import { applyLedgerChanges, type RestoreResult } from '../restore/apply-ledger-changes';
 import type { ServiceContext } from '../service-context';
 import { readImportFile } from './read-import-file';
@@ -14,14 +15,28 @@ export interface ImportPreview extends Pick<ImportPlan, 'counts' | 'findings'> {
   hasChanges: boolean;
 }
 
-/** Changes nothing. Returns 'backup' for a file that belongs to `previewRestore`. */
+/** Deletes the picker's copy after reading it, unless the restore preview still needs it. */
+async function consumeImportFile(
+  operation: Operation,
+  location: FileLocation,
+): Promise<ImportSource | 'backup'> {
+  let source: ImportSource | 'backup' | undefined;
+  try {
+    source = await readImportFile(operation, location);
+    return source;
+  } finally {
+    if (source !== 'backup') await deleteFilesQuietly(operation.files, [location]);
+  }
+}
+
+/** Leaves the ledger unchanged. Returns 'backup' for a file that belongs to `previewRestore`. */
 export function previewImport(
   context: ServiceContext,
   location: FileLocation,
   options: ProgressOptions = {},
 ): Promise<ImportPreview | 'backup'> {
   return runOperation(context, options, async (operation) => {
-    const source = await readImportFile(operation, location);
+    const source = await consumeImportFile(operation, location);
     if (source === 'backup') return source;
 
     const ledger = await readLedger(operation);

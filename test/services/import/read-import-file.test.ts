@@ -58,6 +58,12 @@ describe('the size limit', () => {
   });
 });
 
+it.each([buildBgStatsFile(), 'unknown'])("deletes the picker's copy (case %#)", async (content) => {
+  const context = await createTestContext();
+  await Promise.allSettled([previewImportFile(context, content)]);
+  expect(await listFileNames(context, 'temporary')).toEqual([]);
+});
+
 it('reads JSON that starts with a byte order mark', async () => {
   const preview = await previewImportFile(await createTestContext(), `\uFEFF${buildBgStatsFile()}`);
   expect(preview.counts.plays.added).toBe(1);
