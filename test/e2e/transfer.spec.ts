@@ -16,7 +16,9 @@ async function importFile(page, file) {
   await expect(page.getByText('Import finished')).toBeVisible();
 }
 
-test('acceptance 7: the exported CSV quotes a location and ends lines with CRLF', async ({ page }) => {
+test('acceptance 7: the exported CSV quotes a location and ends lines with CRLF', async ({
+  page,
+}) => {
   const location = 'Jo\'s, "den"';
   const text = JSON.stringify({
     games: [{ id: 1, name: 'Azul' }],

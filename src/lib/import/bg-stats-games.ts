@@ -2,7 +2,7 @@ import { groupByKey } from '@/lib/arrays';
 import { toIdentityKey } from '@/lib/text';
 import type { ResultMode } from '@/schemas/game';
 
-import { toUtcTimestamp, type BgStatsGame } from './bg-stats-schema';
+import type { BgStatsGame } from './bg-stats-schema';
 import { deriveId, parseUuid } from './derived-ids';
 import { UNDATED_TIMESTAMP, type SourceGame } from './import-source';
 
@@ -65,6 +65,6 @@ export function toSourceGame(game: BgStatsGame, id: string): SourceGame {
     hasUndatedPlays: false,
     copyCount: Math.max(1, copies.length),
     comments: [...game.metaData, ...copies.flatMap((copy) => copy.metaData)],
-    modifiedAt: toUtcTimestamp(game.modificationDate, UNDATED_TIMESTAMP),
+    modifiedAt: game.modificationDate ?? UNDATED_TIMESTAMP,
   };
 }

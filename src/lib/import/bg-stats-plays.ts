@@ -2,7 +2,7 @@ import { toIdentityKey } from '@/lib/text';
 import type { ResultMode } from '@/schemas/game';
 import { LIMITS } from '@/schemas/limits';
 
-import { bgStatsPlaySchema, toUtcTimestamp, type BgStatsPlay } from './bg-stats-schema';
+import { bgStatsPlaySchema, type BgStatsPlay } from './bg-stats-schema';
 import { createIdSequence, parseUuid } from './derived-ids';
 import { describeUnusableRecord, type Finding } from './findings';
 import { createGuest } from './guests';
@@ -53,14 +53,14 @@ function toSourcePlay(
   { id, game, playedAt }: { id: string; game: SourceGame; playedAt: string },
   references: BgStatsReferences,
 ): SourcePlay {
-  const enteredAt = toUtcTimestamp(play.entryDate, new Date(playedAt).toISOString());
+  const enteredAt = play.entryDate ?? new Date(playedAt).toISOString();
   return {
     id,
     gameId: game.id,
     resultMode: getResultMode(play.scoringSetting ?? 0, game),
     playedAt,
     enteredAt,
-    modifiedAt: toUtcTimestamp(play.modificationDate, enteredAt),
+    modifiedAt: play.modificationDate ?? enteredAt,
     durationMinutes: play.durationMin ?? 0,
     location: references.locations.get(play.locationRefId) ?? '',
     comments: play.comments,

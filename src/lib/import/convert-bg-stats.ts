@@ -7,7 +7,6 @@ import {
   bgStatsGameSchema,
   bgStatsLocationSchema,
   bgStatsPlayerSchema,
-  toUtcTimestamp,
   type BgStatsFile,
   type BgStatsGame,
 } from './bg-stats-schema';
@@ -62,7 +61,7 @@ function readPlayers(
       return [];
     }
     const playerId = parseUuid(uuid) ?? getNextId(toIdentityKey(name));
-    const modifiedAt = toUtcTimestamp(modificationDate, UNDATED_TIMESTAMP);
+    const modifiedAt = modificationDate ?? UNDATED_TIMESTAMP;
     return [[id, { id: playerId, name, isGuest: false, modifiedAt }]];
   });
 }

@@ -51,6 +51,8 @@ it.each([
   [{ highestWins: true }, 'highest'],
   [{ highestWins: false }, 'lowest'],
   [{ highestWins: 0 }, 'lowest'],
+  [{ cooperative: '1' }, 'coop'],
+  [{ highestWins: 'False' }, 'lowest'],
   [{ highestWins: undefined }, 'highest'],
 ])('reads the default scoring %j as %s', async (flags, expectedMode) => {
   expect((await convertGame(flags)).resultMode).toBe(expectedMode);

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFilledLedger, exportBackup, getRecords, writePickedFile } from '@test/helpers/backups';
+import {
+  createFilledLedger,
+  exportBackup,
+  getRecords,
+  writePickedFile,
+} from '@test/helpers/backups';
 import { importFile, readFixture } from '@test/helpers/import-files';
 import { openTab, pressControl, renderApp } from '@test/helpers/render-app';
 
