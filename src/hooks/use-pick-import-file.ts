@@ -9,7 +9,7 @@ export function usePickImportFile(action: 'push' | 'replace' = 'push'): LedgerMu
   const navigation = useAppNavigation();
   return useLedgerMutation(() => filePicker.pickFile(), {
     onSuccess(file) {
-      if (file) navigation[action]('ImportPreview', file);
+      if (file) navigation[action]('ImportPreview', { file });
     },
   });
 }

@@ -11,8 +11,10 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useImportPreview } from '@/hooks/use-import-preview';
 import type { PickedFile } from '@/platform/pickers';
 
-export function ImportPreviewScreen({ route }: StaticScreenProps<PickedFile>): ReactElement {
-  const { location, displayName } = route.params;
+export function ImportPreviewScreen({
+  route,
+}: StaticScreenProps<{ file: PickedFile }>): ReactElement {
+  const { location, displayName } = route.params.file;
   const { query, progress } = useImportPreview(location);
   const preview = query.data === 'backup' ? undefined : query.data;
   return (
