@@ -14,7 +14,7 @@ export const SCENES: Scene[] = [
   { name: 'export-text', runSteps: openExport },
   {
     name: 'export-csv',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openExport(page);
       await page.getByRole('radio', { name: /^CSV/ }).click();
     },
@@ -23,7 +23,7 @@ export const SCENES: Scene[] = [
   {
     name: 'export-failed',
     query: { storage: 'full' },
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openExport(page);
       await pressButton(page, /^Export \d/);
       await page.getByRole('alert').waitFor();
@@ -38,7 +38,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'import-findings',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await previewFixture(page, 'bg-stats-export.json');
       await pressButton(page, /games matched by name/);
     },
@@ -46,7 +46,7 @@ export const SCENES: Scene[] = [
   {
     name: 'import-result',
     query: { ledger: 'empty' },
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await previewFixture(page, 'bg-stats-export.json');
       await pressButton(page, 'Confirm import');
       await page.getByText('Import finished').waitFor();
@@ -54,7 +54,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'import-refused',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openImport(page);
       await chooseImportFile(page, { name: 'shopping list.txt', text: 'Sleeves' });
       await page.getByText('Can’t import this file').waitFor();
