@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { pressButton } from '../browser/preview-page';
 import type { Scene } from '../browser/scene';
 import { chooseImportFile, openExport, openImport } from '../browser/transfer-steps';
+import { createBggCollection } from '../sample-imports/create-bgg-collection';
+import { generateLedger, LARGE_LEDGER_SIZE } from '../sample-ledger/generate-ledger';
 
 async function previewFixture(page: Page, fixtureName: string): Promise<void> {
   await openImport(page);
@@ -41,6 +43,20 @@ export const SCENES: Scene[] = [
     async runSteps(page: Page): Promise<void> {
       await previewFixture(page, 'bg-stats-export.json');
       await pressButton(page, /games matched by name/);
+    },
+  },
+  {
+    name: 'import-findings-long',
+    async runSteps(page: Page): Promise<void> {
+      const { games } = generateLedger({
+        ...LARGE_LEDGER_SIZE,
+        playCount: 1,
+        seed: 1,
+        now: new Date(),
+      });
+      await openImport(page);
+      await chooseImportFile(page, { name: 'collection.csv', text: createBggCollection(games) });
+      await pressButton(page, /games set to highest score wins/);
     },
   },
   {

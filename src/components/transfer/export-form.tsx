@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
-import { OperationBar, suppressErrorToast } from '@/components/backups/operation-bar';
+import { OperationBar } from '@/components/backups/operation-bar';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { MenuRow } from '@/components/ui/menu-row';
@@ -26,7 +26,7 @@ const FORMAT_OPTIONS: RadioCardsProps<ExportFormat>['options'] = [
 export function ExportForm({ playCount, latestSnapshot }: ExportOverview): ReactElement {
   const navigation = useAppNavigation();
   const [format, setFormat] = useState<ExportFormat>('text');
-  const sharing = useShareExport({ onError: suppressErrorToast });
+  const sharing = useShareExport({ showsErrorInline: true });
 
   return (
     <>

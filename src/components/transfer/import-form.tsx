@@ -2,7 +2,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactElement } from 'react';
 
 import { CountsTable, type CountsRow } from '@/components/backups/counts-table';
-import { OperationBar, suppressErrorToast } from '@/components/backups/operation-bar';
+import { OperationBar } from '@/components/backups/operation-bar';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ScreenScrollView } from '@/components/ui/screen';
@@ -42,7 +42,7 @@ export function ImportForm({ fileName, preview }: ImportFormProps): ReactElement
         platform.playSaveHaptic();
         navigation.replace('RestoreResult', { result });
       },
-      onError: suppressErrorToast,
+      showsErrorInline: true,
     },
   );
 
@@ -55,7 +55,7 @@ export function ImportForm({ fileName, preview }: ImportFormProps): ReactElement
           title={IMPORT_FORMAT_LABELS[source.format]}
           message={fileName}
         />
-        <CountsTable columns={['New', 'Already here']} rows={getCountsRows(preview)} />
+        <CountsTable columns={['New', 'Existing']} rows={getCountsRows(preview)} />
         <FindingSections findings={findings} />
       </ScreenScrollView>
       <OperationBar {...importing} failureMessage="Nothing was changed.">

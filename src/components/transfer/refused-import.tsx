@@ -5,7 +5,8 @@ import { StatusCard } from '@/components/backups/status-card';
 import { Button } from '@/components/ui/button';
 import { BottomBar, ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { usePickImportFile } from '@/hooks/use-pick-import-file';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFilePicker } from '@/hooks/use-file-picker';
 import { getUserMessage } from '@/lib/errors';
 
 interface RefusedImportProps {
@@ -14,7 +15,8 @@ interface RefusedImportProps {
 }
 
 export function RefusedImport({ fileName, error }: RefusedImportProps): ReactElement {
-  const picking = usePickImportFile('replace');
+  const navigation = useAppNavigation();
+  const picking = useFilePicker((file) => navigation.replace('ImportPreview', { file }));
   return (
     <>
       <ScreenScrollView>

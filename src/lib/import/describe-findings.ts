@@ -23,7 +23,11 @@ type Wording = [noun: string, predicate: string, explanation: string];
 
 const OMISSIONS: Record<OmissionKind, Wording> = {
   unusableRecord: ['record', 'that can’t be used', 'The rest of the file is not affected.'],
-  expansionOmitted: ['expansion', '', 'Tonight should only offer games that play on their own.'],
+  expansionOmitted: [
+    'expansion',
+    '',
+    'Left out so that Tonight only offers games that play on their own.',
+  ],
   playerOmitted: ['player', 'without new plays', 'Players arrive with their first play.'],
   playCountOmitted: ['play count', '', 'The file has no dates or results for these plays.'],
 };
@@ -32,7 +36,7 @@ const ASSUMPTIONS: Record<AssumptionKind, Wording> = {
   modeAssumed: [
     'game',
     'set to highest score wins',
-    'The file doesn’t say who wins. Change the others later, or in each play.',
+    'The file doesn’t say how games are won. You can change this in each game.',
   ],
   playerRangeAssumed: ['game', 'without a player range', 'Taken from the game’s plays, or 2 to 4.'],
   minutesAssumed: ['game', 'without a typical time', 'Taken from the game’s plays, or 60 minutes.'],
@@ -46,7 +50,7 @@ const ADJUSTMENTS: Record<AdjustmentKind, Wording> = {
   ],
   playDetailsInNotes: [
     'play',
-    'with details added to the notes',
+    'with added notes',
     'Teams, variants, expansions and scores that don’t decide the winner.',
   ],
   playWithGuests: ['play', 'with guests', 'Unnamed players become Guest 1, Guest 2 and so on.'],
@@ -56,7 +60,11 @@ const ADJUSTMENTS: Record<AdjustmentKind, Wording> = {
     'Voided plays don’t count in summaries. You can restore them.',
   ],
   gameMatched: ['game', 'matched by name', 'Plays go to the game that is already here.'],
-  gameModeSet: ['game', 'given the file’s result mode', 'Your collection file didn’t have one.'],
+  gameModeSet: [
+    'game',
+    'given the file’s result mode',
+    'Your collection file had none, so highest score was assumed.',
+  ],
   gameCopiesMerged: ['game', 'with several copies', 'Boxlid keeps one entry for each game.'],
   expansionArchived: [
     'expansion',

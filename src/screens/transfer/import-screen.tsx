@@ -8,10 +8,12 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { BottomBar, Screen, ScreenScrollView } from '@/components/ui/screen';
 import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
-import { usePickImportFile } from '@/hooks/use-pick-import-file';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFilePicker } from '@/hooks/use-file-picker';
 
 export function ImportScreen(): ReactElement {
-  const picking = usePickImportFile();
+  const navigation = useAppNavigation();
+  const picking = useFilePicker((file) => navigation.navigate('ImportPreview', { file }));
   return (
     <Screen>
       <ScreenHeader title="Import" leading={<BackButton />} />

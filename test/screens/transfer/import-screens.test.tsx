@@ -34,7 +34,7 @@ test('the steps follow the chosen app', async () => {
 test('the preview counts new and existing records, and names an unusable one', async () => {
   await chooseFile(await openImport(await createFilledLedger(1)), BG_STATS_EXPORT);
 
-  expect(await screen.findByLabelText('Games. New: 4. Already here: 1.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Games. New: 4. Existing: 1.')).toBeOnTheScreen();
   await pressControl(/^1 record that can’t be used/);
   expect(await screen.findByText('Unknown game (play 7 in the file)')).toBeOnTheScreen();
   expect(screen.getByText('8 Jun 2024 · Its game is missing from the file')).toBeOnTheScreen();
