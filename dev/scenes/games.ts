@@ -12,6 +12,11 @@ async function pressOnGamesTab(page: Page, buttonName: string | RegExp): Promise
   await pressButton(page, buttonName);
 }
 
+async function openGamePicker(page: Page): Promise<void> {
+  await pressButton(page, 'Record a play');
+  await pressButton(page, 'Find or add a game');
+}
+
 export const SCENES: Scene[] = [
   { name: 'games-list', runSteps: (page) => openTab(page, 'Games') },
   { name: 'games-grid', runSteps: (page) => pressOnGamesTab(page, 'Show as grid') },
@@ -28,6 +33,16 @@ export const SCENES: Scene[] = [
       await pressButton(page, 'Save');
       await page.getByRole('status').waitFor();
       await page.getByRole('status').waitFor({ state: 'hidden' });
+      await fillField(page, 'Search games', 'mo');
+    },
+  },
+  { name: 'games-picker', runSteps: openGamePicker },
+  {
+    name: 'games-picker-new-game',
+    async runSteps(page) {
+      await openGamePicker(page);
+      await fillField(page, 'Search games', 'Zendo');
+      await pressButton(page, 'Add “Zendo”');
     },
   },
   { name: 'games-form-new', runSteps: (page) => pressOnGamesTab(page, 'Add a game') },

@@ -19,5 +19,13 @@ export const SCENES: Scene[] = [
       await pressButton(page, 'Save');
     },
   },
+  {
+    name: 'players-picker',
+    async runSteps(page) {
+      await pressButton(page, 'Play again');
+      await pressButton(page, 'All players');
+      await fillField(page, 'Search or add a player', 'o');
+    },
+  },
   { name: 'players-form-edit', runSteps: (page) => openEditor(page, 'Players', 'Ann') },
 ];

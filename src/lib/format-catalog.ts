@@ -6,6 +6,7 @@ import { COLLECTION_STATUS_LABELS } from './labels';
 import { truncateText } from './text';
 
 const MAX_QUOTED_LENGTH = 40;
+const NO_PLAYS_TEXT = 'No plays yet';
 
 export const CATALOG_SORT_LABELS: Record<CatalogSort, string> = {
   name: 'Name',
@@ -15,8 +16,13 @@ export const CATALOG_SORT_LABELS: Record<CatalogSort, string> = {
 
 /** "23 plays · latest 8 days ago", or "No plays yet". */
 export function formatActivity({ playCount, lastPlayedOn }: PlayActivity, now: Date): string {
-  if (lastPlayedOn === null) return 'No plays yet';
+  if (lastPlayedOn === null) return NO_PLAYS_TEXT;
   return joinDetails(formatCount(playCount, 'play'), `latest ${formatDaysAgo(lastPlayedOn, now)}`);
+}
+
+/** "Played 8 days ago", or "No plays yet". */
+export function formatLastPlayed(lastPlayedOn: string | null, now: Date): string {
+  return lastPlayedOn === null ? NO_PLAYS_TEXT : `Played ${formatDaysAgo(lastPlayedOn, now)}`;
 }
 
 /** The accessible name of a listed game, with words in place of the icons. */

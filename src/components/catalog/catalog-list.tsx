@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { ScreenList } from '@/components/ui/screen-list';
 import { useLayout } from '@/hooks/use-layout';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
@@ -51,10 +50,7 @@ export function CatalogList<Item extends { id: string }>({
         </View>
       )}
       ListEmptyComponent={<View style={{ padding: GAP / 2 }}>{emptyState}</View>}
-      contentContainerStyle={{
-        paddingHorizontal: sidePadding - GAP / 2,
-        paddingBottom: FLOATING_BUTTON_CLEARANCE,
-      }}
+      sidePadding={sidePadding - GAP / 2}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
     />

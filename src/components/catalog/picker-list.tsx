@@ -1,9 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ScreenList } from '@/components/ui/screen-list';
 import { Text } from '@/components/ui/text';
-
 import { useScrollReset } from '@/hooks/use-scroll-reset';
 
 interface PickerListProps<Item> extends FlashListProps<Item> {
@@ -23,13 +23,10 @@ export function PickerList<Item extends { id: string }>({
 }: PickerListProps<Item>): ReactElement {
   const listRef = useScrollReset<Item>(search);
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: 16 }}
+      sidePadding={0}
       ItemSeparatorComponent={ItemSeparator}
       ListEmptyComponent={
         <Text color="muted" className="p-6 text-center">

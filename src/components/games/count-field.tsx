@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FieldMessage } from '@/components/ui/field-message';
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,6 +10,9 @@ import { Input } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
 import { stepCount } from '@/lib/step-count';
 import type { GameFormValues } from '@/schemas/game-form';
+
+/** A label that would get less than this moves above the controls. */
+const MIN_LABEL_WIDTH = 72;
 
 type CountFieldName = 'minPlayers' | 'maxPlayers' | 'typicalMinutes';
 
@@ -36,6 +39,7 @@ export function CountField({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules: { deps: dependentName } });
+  const { fontScale } = useWindowDimensions();
 
   function stepValue(direction: -1 | 1): void {
     onChange(String(stepCount(Number(value) || 0, direction, { stepSize, maximum })));
@@ -44,10 +48,15 @@ export function CountField({
   return (
     <View className="gap-1.5 py-2 pl-4 pr-2">
       <View className="flex-row flex-wrap items-center justify-between gap-1">
-        <Text font="medium" aria-hidden>
+        <Text
+          font="medium"
+          aria-hidden
+          className="flex-1"
+          style={{ minWidth: MIN_LABEL_WIDTH * fontScale }}
+        >
           {label}
         </Text>
-        <View className="grow flex-row items-center justify-end gap-1">
+        <View className="ml-auto flex-row items-center gap-1">
           <IconButton
             icon={Minus}
             label={`Decrease ${label.toLowerCase()}`}
@@ -55,7 +64,7 @@ export function CountField({
             disabled={Number(value) <= 1}
             onPress={() => stepValue(-1)}
           />
-          <View className="w-[4.5rem]">
+          <View className="w-[76px]">
             <Input
               ref={ref}
               aria-label={label}

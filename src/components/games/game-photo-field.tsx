@@ -13,7 +13,7 @@ import { Card } from '@/components/ui/card';
 import { FieldMessage } from '@/components/ui/field-message';
 import { GameCover } from '@/components/ui/game-cover';
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
+import { Touchable } from '@/components/ui/touchable';
 import { usePlatform } from '@/contexts/platform-context';
 import { useTheme } from '@/contexts/theme-context';
 import { useToast } from '@/contexts/toast-context';
@@ -71,10 +71,15 @@ export function GamePhotoField({ form, gameId }: GamePhotoFieldProps): ReactElem
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control: form.control, name: 'photo' });
   const { pickPhoto, removePhoto, isPicking, isCameraDenied } = usePhotoPick(form, gameId);
-  const buttonProps = { variant: 'tinted', size: 'compact', disabled: isPicking } as const;
+  const buttonProps = {
+    variant: 'tinted',
+    size: 'compact',
+    className: 'px-2',
+    disabled: isPicking,
+  } as const;
   return (
     <View className="gap-2">
-      <Card className="flex-row flex-wrap items-center justify-center gap-3 p-3">
+      <Card className="flex-row items-center gap-3 p-3">
         <View style={{ width: COVER_SIZE, height: COVER_SIZE }}>
           <CoverPreview form={form} gameId={gameId} />
           {isPicking && (
@@ -83,7 +88,7 @@ export function GamePhotoField({ form, gameId }: GamePhotoFieldProps): ReactElem
             </View>
           )}
         </View>
-        <View className="shrink grow gap-2">
+        <View className="flex-1 gap-2">
           <Button
             {...buttonProps}
             label="Take photo"
@@ -98,12 +103,15 @@ export function GamePhotoField({ form, gameId }: GamePhotoFieldProps): ReactElem
           />
         </View>
         {field.value && !isPicking && (
-          <IconButton
-            icon={X}
-            label="Remove photo"
-            className="absolute left-1 top-1 border-4 border-card"
+          <Touchable
+            aria-label="Remove photo"
+            className="absolute left-0 top-0 items-center justify-center"
             onPress={removePhoto}
-          />
+          >
+            <View className="rounded-full border-2 border-card bg-foreground p-1">
+              <Icon icon={X} size={16} color="background" />
+            </View>
+          </Touchable>
         )}
       </Card>
       <FieldMessage message={fieldState.error?.message} />

@@ -33,9 +33,11 @@ export const GameRow = memo(function GameRow({ game, onPress }: GameItemProps): 
         <Text font="semibold" numberOfLines={2}>
           {game.name}
         </Text>
-<View className="flex-row flex-wrap items-center justify-between gap-x-2">
-<GameFacts game={game} /><GameStatusBadge game={game} /></View>
-<Text variant="caption">{formatActivity(game, now)}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <GameFacts game={game} />
+          <GameStatusBadge game={game} />
+        </View>
+        <Text variant="caption">{formatActivity(game, now)}</Text>
       </View>
     </Touchable>
   );

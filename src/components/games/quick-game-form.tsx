@@ -27,14 +27,14 @@ export function QuickGameForm({
   const form = useGameForm({ ...NEW_GAME_VALUES, name: initialName });
   const creation = useLedgerMutation(createGame, {
     onSuccess: onCreate,
-    onError: (error) => form.setError('root', { message: getUserMessage(error) }),
+    showsErrorInline: true,
   });
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 pb-2">
         <GameFields control={form.control} focusesName={initialName === ''} />
       </ScrollView>
-      <FieldMessage message={form.formState.errors.root?.message} />
+      {creation.error && <FieldMessage message={getUserMessage(creation.error)} />}
       <View className="flex-row gap-2 py-2">
         <Button label="Back" variant="outline" onPress={onCancel} />
         <Button

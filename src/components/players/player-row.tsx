@@ -10,7 +10,8 @@ import { PlayerAvatar } from '@/components/ui/player-avatar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useDateOptions } from '@/hooks/use-date-options';
-import { formatActivity } from '@/lib/format-catalog';
+import { formatActivity, formatLastPlayed } from '@/lib/format-catalog';
+import { formatNumber } from '@/lib/format-values';
 import type { PlayerListItem } from '@/schemas/catalog';
 
 export const PLAYER_ROW_HEIGHT = 66;
@@ -19,9 +20,21 @@ interface PlayerRowProps {
   player: PlayerListItem;
   /** If defined, the row is a checkbox. */
   isChecked?: boolean;
-  /** Replaces the play count and the last day played. */
+  /** Replaces the last day played. */
   caption?: string;
   onPress: (player: PlayerListItem) => void;
+}
+
+function PlayCount({ count }: { count: number }): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <View className="items-end pr-1">
+      <Text variant="heading">{formatNumber(count)}</Text>
+      <Text variant="caption" className="-mt-0.5">
+        {count === 1 ? 'play' : 'plays'}
+      </Text>
+    </View>
+  );
 }
 
 export const PlayerRow = memo(function PlayerRow({
@@ -45,21 +58,23 @@ export const PlayerRow = memo(function PlayerRow({
       )}
     >
       <PlayerAvatar playerId={player.id} nickname={player.nickname} size={44} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="shrink">
-          <Text font="semibold" numberOfLines={2}>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text font="semibold" numberOfLines={2} className="shrink">
             {player.nickname}
           </Text>
-          <Text variant="caption">{details}</Text>
+          {!player.active && <Badge label="Inactive" />}
         </View>
-        {!player.active && <Badge label="Inactive" />}
+        <Text variant="caption">{caption ?? formatLastPlayed(player.lastPlayedOn, now)}</Text>
       </View>
-      {isCheckbox && (
+      {isCheckbox ? (
         <Icon
           icon={isChecked ? CircleCheck : Circle}
           size={24}
           color={isChecked ? 'primary' : 'muted'}
         />
+      ) : (
+        <PlayCount count={player.playCount} />
       )}
     </Touchable>
   );

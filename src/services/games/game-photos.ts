@@ -15,7 +15,6 @@ export async function assertPhotoStorable(
   if (byteCount === null) {
     throw new AppError(`Picked photo ${photo.name} does not exist`, {
       userMessage: 'This photo is no longer available. Please add it again.',
-      fieldName: 'photo',
     });
   }
   const photoPaths = await selectPhotoPaths(context.database);

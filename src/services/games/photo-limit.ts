@@ -24,6 +24,5 @@ export async function assertPhotosWithinLimit(
     userMessage:
       `Your photos would take more than ${LIMITS.totalPhotoBytes / 1e6} MB, which is the most ` +
       'a backup can hold. Remove some game photos first.',
-    fieldName: 'photo',
   });
 }
