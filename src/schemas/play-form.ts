@@ -23,7 +23,8 @@ export type PlayTimer = z.infer<typeof timerSchema>;
 
 /** The play form as typed, which may be invalid. */
 const playFormValuesSchema = z.object({
-  game: gameSchema.nullable(),
+  // Not strict: a picker hands over a game with its list figures.
+  game: z.object(gameSchema.shape).nullable(),
   resultMode: resultModeSchema,
   /** In seat order. */
   players: z.array(formPlayerSchema),

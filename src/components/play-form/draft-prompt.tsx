@@ -20,20 +20,14 @@ export function DraftPrompt({ draft, onResume, onDiscarded }: DraftPromptProps):
   const dateOptions = useDateOptions();
   const { discardDraft } = useDiscardDraft(onDiscarded);
   const nicknames = formatNameList(draft.players.map(({ nickname }) => nickname));
+  const message =
+    `${joinDetails(draft.game?.name, nicknames)}\n${formatPlayedAt(draft.playedAt, dateOptions)}`.trim();
   return (
     <ScreenScrollView>
-      <EmptyState
-        icon={NotebookPen}
-        title="You have an unfinished play"
-        message={joinDetails(
-          draft.game?.name,
-          nicknames,
-          formatPlayedAt(draft.playedAt, dateOptions),
-        )}
-      >
+      <EmptyState icon={NotebookPen} title="You have an unfinished play" message={message}>
         <Button label="Resume it" onPress={onResume} />
         <Button
-          label="Discard it and start anew"
+          label="Discard it and start a new one"
           variant="destructiveOutline"
           onPress={discardDraft}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { FieldMessage } from '@/components/ui/field-message';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { RadioCards } from '@/components/ui/radio-card';
 import { Text } from '@/components/ui/text';
 import { COOP_OUTCOME_LABELS, toOptions } from '@/lib/labels';
 
@@ -22,7 +22,8 @@ export function OutcomeField(): ReactElement | null {
   return (
     <FieldSection name="coopOutcome">
       <Text variant="label">Outcome</Text>
-      <SegmentedControl
+      <RadioCards
+        isHorizontal
         label="Outcome"
         options={toOptions(COOP_OUTCOME_LABELS)}
         value={coopOutcome}

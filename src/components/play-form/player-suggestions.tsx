@@ -10,7 +10,7 @@ import type { FormPlayer } from '@/schemas/play-form';
 import { findUnscoredPlayerId, setPlayers, togglePlayer } from './form-actions';
 import { usePlayForm } from './form-context';
 
-const MAX_PLAYER_CHIPS = 6;
+const MAX_PLAYER_CHIPS = 5;
 
 /** One-tap groups and players, and the sheet with the whole roster. */
 export function PlayerSuggestions({ players }: { players: FormPlayer[] }): ReactElement {

@@ -38,14 +38,17 @@ export function ScoreInput({ playerId, nickname, isEdited }: ScoreInputProps): R
 
   const score = parseScore(text);
   const isSum = /\d[.,]?\s*[+-]/.test(text);
-  const textWidth = text.length * CHARACTER_WIDTH * fontScale + PADDING;
+  const total = isSum && score.status === 'valid' ? score.value : null;
+  const shownText = isEdited || total === null ? text : String(total);
+  const textWidth = shownText.length * CHARACTER_WIDTH * fontScale + PADDING;
 
   return (
-    <View className="items-end">
+    <View className="flex-row items-center gap-2">
+      {isEdited && total !== null && <Text variant="caption">= {formatNumber(total)}</Text>}
       <TextInput
         ref={inputRef}
         aria-label={`Score for ${nickname}`}
-        value={text}
+        value={shownText}
         onChangeText={(newText) => setField(form, name, newText)}
         onFocus={() => editScore(playerId)}
         // Any inputMode would override this and open the system keyboard.
@@ -63,11 +66,6 @@ export function ScoreInput({ playerId, nickname, isEdited }: ScoreInputProps): R
           width: Math.min(Math.max(MIN_WIDTH, textWidth), windowWidth * MAX_WIDTH_FRACTION),
         }}
       />
-      {isSum && score.status === 'valid' && (
-        <Text variant="caption" className="pr-3.5">
-          = {formatNumber(score.value)}
-        </Text>
-      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Delete from 'lucide-react-native/icons/delete';
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { BackHandler, View, type PressableProps } from 'react-native';
+import { BackHandler, Platform, View, type PressableProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
@@ -58,6 +58,7 @@ export function ScoreKeypad({
   const name = `scoreTexts.${playerId}` as const;
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       editScore(null);
       return true;

@@ -34,7 +34,7 @@ function createFieldScroller(): FieldScroller {
   let scrollOffset = 0;
 
   function scrollToFollowedField(): void {
-    if (followedField === null || !contentView) return;
+    if (followedField === null || !contentView || viewportHeight === 0) return;
     fieldViews.get(followedField)?.measureLayout(contentView, (_left, top, _width, height) => {
       const smallestOffset = top + height + MARGIN - viewportHeight;
       const y = Math.max(0, Math.min(Math.max(scrollOffset, smallestOffset), top - MARGIN));

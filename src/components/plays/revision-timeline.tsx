@@ -15,7 +15,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateOptions } from '@/hooks/use-date-options';
 import { formatTimestamp } from '@/lib/format-dates';
-import { joinDetails } from '@/lib/format-values';
 import { REVISION_KIND_LABELS } from '@/lib/labels';
 import { describeChanges } from '@/lib/plays/revision-changes';
 import type { PlayRevision, RevisionKind } from '@/schemas/play';
@@ -39,7 +38,7 @@ function TimelineEntry({ revision, previousRevision }: TimelineEntryProps): Reac
   const changes = previousRevision
     ? describeChanges(previousRevision.snapshot, revision.snapshot, dateOptions)
     : ['Original entry'];
-  const detail = joinDetails(reason && `“${reason}”`, ...changes);
+  const detailLines = reason ? [`“${reason}”`, ...changes] : changes;
 
   return (
     <Touchable
@@ -57,7 +56,11 @@ function TimelineEntry({ revision, previousRevision }: TimelineEntryProps): Reac
           <Text font="semibold">{REVISION_KIND_LABELS[kind]}</Text>
           <Text variant="caption">{formatTimestamp(revision.recordedAt, dateOptions)}</Text>
         </View>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {detailLines.map((line, index) => (
+          <Text key={index} variant="caption">
+            {line}
+          </Text>
+        ))}
       </View>
       <Icon icon={ChevronRight} size={18} color="muted" />
     </Touchable>

@@ -32,11 +32,11 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3',
+          'min-h-9 flex-row items-center justify-center gap-1 rounded-full px-3',
           isSelected ? 'bg-primary' : 'bg-secondary',
         )}
       >
-        {icon && <Icon icon={icon} size={15} color={color} />}
+        {icon && <Icon icon={icon} size={14} color={color} />}
         <Text
           variant="caption"
           font="medium"
@@ -53,7 +53,7 @@ export function Chip({
 
 /** Chips that wrap onto further lines. */
 export function ChipGroup({ children }: PropsWithChildren): ReactElement {
-  return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  return <View className="flex-row flex-wrap gap-x-1.5">{children}</View>;
 }
 
 /** Chips on one line that scrolls into the screen's gutters. */
@@ -64,7 +64,7 @@ export function ChipScroller({ children }: PropsWithChildren): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4"
+      contentContainerClassName="gap-1.5 px-4"
     >
       {children}
     </ScrollView>

@@ -23,9 +23,14 @@ export function RadioCards<Value>({
   options,
   value,
   onChange,
-}: RadioCardsProps<Value>): ReactElement {
+  isHorizontal,
+}: RadioCardsProps<Value> & { isHorizontal?: boolean }): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('gap-2', isHorizontal && 'flex-row')}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -36,6 +41,7 @@ export function RadioCards<Value>({
             onPress={() => onChange(option.value)}
             className={clsx(
               'flex-row items-center gap-3 rounded-2xl',
+              isHorizontal && 'flex-1',
               isSelected
                 ? 'border-2 border-primary bg-primary-tint p-[13px]'
                 : 'border border-border bg-card p-3.5',

@@ -112,7 +112,7 @@ test('the draft and its running timer survive a relaunch', async () => {
 
 test('starting another play while a draft exists can discard the draft', async () => {
   await startPlay();
-  for (const name of ['Close', 'Record a play', 'Discard it and start anew'])
+  for (const name of ['Close', 'Record a play', 'Discard it and start a new one'])
     await pressControl(name);
   expect(await screen.findByRole('button', { name: 'Add Ann' })).toBeOnTheScreen();
 });
@@ -129,4 +129,12 @@ test('a future date gets a warning', async () => {
   await pressControl(/^When/);
   await pressControl('Confirm date');
   expect(await screen.findByText('This time is in the future.')).toBeOnTheScreen();
+});
+
+test('a game chosen in the picker sheet can be saved', async () => {
+  const { context } = await createLedger({ resultMode: 'none', minPlayers: 1 });
+  await renderApp(context);
+  for (const name of ['Record a play', 'Find or add a game', /^Azul,/, 'Add Ann'])
+    await pressControl(name);
+  expect((await savePlay(context)).gameNameAtPlay).toBe('Azul');
 });
