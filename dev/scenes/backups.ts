@@ -64,7 +64,7 @@ export const SCENES: Scene[] = [
   { name: 'backups-empty', runSteps: openBackups },
   {
     name: 'backups-list',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openMergeResult(page);
       await pressButton(page, 'Close');
     },
@@ -72,7 +72,7 @@ export const SCENES: Scene[] = [
   {
     name: 'backups-storage-full',
     query: { storage: 'full' },
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openBackups(page);
       await pressButton(page, 'Create a backup');
       await page.getByText(/^No backup was made/).waitFor();
@@ -81,7 +81,7 @@ export const SCENES: Scene[] = [
   { name: 'restore-preview', runSteps: openConflictPreview },
   {
     name: 'restore-damaged',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openBackups(page);
       await pickBackupFile(page, '{"format":');
       await page.getByText(/^Backup is damaged/).waitFor();
@@ -90,7 +90,7 @@ export const SCENES: Scene[] = [
   { name: 'restore-result', runSteps: openMergeResult },
   {
     name: 'recovery-interrupted',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openMergeResult(page);
       await pressButton(page, 'Done');
       await relaunchWithRestoreFlag(page, await getCheckpointName(page));
@@ -100,7 +100,7 @@ export const SCENES: Scene[] = [
   {
     name: 'recovery-unreadable',
     query: { ledger: 'empty' },
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await openFilledBackups(page);
       await relaunchWithRestoreFlag(page, 'unfinished-recovery');
     },

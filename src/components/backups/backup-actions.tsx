@@ -49,7 +49,7 @@ export function BackupActions({ backup, disabled }: BackupActionsProps): ReactEl
 
   const buttonProps: Partial<ButtonProps> = {
     size: 'compact',
-    className: 'min-w-[44%] grow px-3',
+    className: 'min-w-[48%] grow px-2',
     disabled: disabled || sharing.isPending || saving.isPending || deletion.isPending,
   };
   return (

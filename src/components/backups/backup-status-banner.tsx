@@ -13,8 +13,8 @@ export function BackupStatusBanner({ status }: { status: BackupStatus }): ReactE
       <Banner
         tone="success"
         icon={ShieldCheck}
-        title="No new plays since you shared a backup"
-        message="Check that it arrived. A backup kept only in Boxlid is lost with this device."
+        title="No new plays to back up"
+        message="Check that the file you last shared arrived. A backup kept only in Boxlid is lost with this device."
       />
     );
   }
@@ -28,7 +28,7 @@ export function BackupStatusBanner({ status }: { status: BackupStatus }): ReactE
           ? `${formatCount(unsavedPlayCount, 'play')} only on this device`
           : 'Your ledger is only on this device'
       }
-      message="A backup kept only in Boxlid is lost with this device. Share it to your files, email or another phone."
+      message="A backup kept only in Boxlid is lost with this device. Share it to your files or email."
     />
   );
 }

@@ -34,7 +34,7 @@ export function CountsTable({ columns, rows }: CountsTableProps): ReactElement {
     <Card className="pb-1 pt-3">
       <View aria-hidden className="flex-row items-end justify-end pb-2">
         {columns.map((column) => (
-          <Text key={column} variant="label" className="min-w-[28%] shrink pl-2 text-right">
+          <Text key={column} variant="label" className="min-w-[31%] shrink pl-2 text-right">
             {column}
           </Text>
         ))}
@@ -48,7 +48,7 @@ export function CountsTable({ columns, rows }: CountsTableProps): ReactElement {
           className="flex-row flex-wrap items-center justify-end border-t border-border py-2"
         >
           <Text className="grow">{label}</Text>
-          <View className="min-w-[56%] flex-row">
+          <View className="min-w-[62%] flex-row">
             <Text font="bold" className="grow basis-0 pl-2 text-right">
               {formatNumber(first)}
             </Text>

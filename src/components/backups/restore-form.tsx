@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { ScreenScrollView } from '@/components/ui/screen';
+import { Columns, ScreenScrollView } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { usePlatform } from '@/contexts/platform-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -43,9 +43,7 @@ export function RestoreForm({ preview }: { preview: RestorePreview }): ReactElem
     [conflicts, platform],
   );
 
-  return (
-    <>
-      <ScreenScrollView>
+  const fileSection = (<>
         <Banner
           tone="success"
           icon={ShieldCheck}
@@ -56,6 +54,8 @@ export function RestoreForm({ preview }: { preview: RestorePreview }): ReactElem
           columns={['In file', 'Here now']}
           rows={toCountsRows(backup.header.counts, localCounts)}
         />
+</>);
+  const choiceSection = (<>
         <NoteList
           title={`${formatCount(conflicts.length, 'conflict')} if you merge`}
           notes={conflictNotes}
@@ -65,6 +65,12 @@ export function RestoreForm({ preview }: { preview: RestorePreview }): ReactElem
           value={mode}
           onChange={(chosenMode) => !restore.isPending && setMode(chosenMode)}
         />
+</>);
+
+  return (
+    <>
+      <ScreenScrollView width="wide">
+<Columns first={fileSection} second={choiceSection} />
       </ScreenScrollView>
       <OperationBar {...restore} failureMessage="Nothing was changed.">
         <Text variant="caption" className="text-center">

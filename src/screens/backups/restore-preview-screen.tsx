@@ -18,9 +18,9 @@ export function RestorePreviewScreen({
   const { query, progress } = useRestorePreview(route.params.location);
   return (
     <Screen>
-      <ScreenHeader title="Restore preview" leading={<CloseButton />} />
+      <ScreenHeader title="Restore preview" leading={<CloseButton />} width="wide" />
       {progress && (
-        <ScreenSection className="pb-3">
+        <ScreenSection width="wide" className="pb-3">
           <Card>
             <ProgressBar {...progress} />
           </Card>
@@ -29,7 +29,7 @@ export function RestorePreviewScreen({
       {query.error instanceof RefusedBackupError ? (
         <RefusedBackup error={query.error} />
       ) : (
-        <QueryView query={query} skeletonHeights={[230, 70, 70]} width="readable">
+        <QueryView query={query} skeletonHeights={[230, 70, 70]} width="wide">
           {(preview) => <RestoreForm preview={preview} />}
         </QueryView>
       )}

@@ -37,6 +37,11 @@ export function RestoreResultScreen({
     },
   );
 
+  const isCollectionChange =
+    countsAfter.plays === countsBefore.plays && countsAfter.games !== countsBefore.games;
+  const summary = isCollectionChange
+    ? formatCount(countsAfter.games, 'game')
+    : formatCount(countsAfter.plays, 'play');
   return (
     <Screen>
       <ScreenHeader title="Result" leading={<CloseButton />} />
@@ -45,7 +50,7 @@ export function RestoreResultScreen({
           tone="success"
           icon={kind === 'undo' ? Undo2 : Check}
           title={TITLES[kind]}
-          message={`Your ledger now has ${formatCount(countsAfter.plays, 'play')}.`}
+          message={`Your ledger now has ${summary}.`}
         />
         <CountsTable columns={['Now', 'Before']} rows={toCountsRows(countsAfter, countsBefore)} />
         <Text variant="caption" className="px-4 text-center">
@@ -61,7 +66,7 @@ export function RestoreResultScreen({
             onPress={() => undo.mutate()}
           />
         )}
-        <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Plays' })} />
+        <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: isCollectionChange ? 'Games' : 'Plays' })} />
       </OperationBar>
     </Screen>
   );

@@ -48,7 +48,7 @@ test('sharing opens the share sheet, and does not claim that the file was saved'
   const { context, backup } = await createLedgerWithBackup();
   const { platform } = await openBackups(context);
   await pressControl('Share');
-  expect(await screen.findByText(/Check that it arrived/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Check that the file you last shared arrived/)).toBeOnTheScreen();
   expect(platform.shareSheet.shareFile).toHaveBeenCalledWith(backup.location, 'application/json');
   expect(screen.queryByText(/saved/i)).toBeNull();
 });
