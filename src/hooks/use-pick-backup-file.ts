@@ -1,15 +1,9 @@
-import { usePlatform } from '@/contexts/platform-context';
-
 import { useAppNavigation } from './use-app-navigation';
-import { useLedgerMutation, type LedgerMutation } from './use-ledger-mutation';
+import { useFilePicker } from './use-file-picker';
+import type { LedgerMutation } from './use-ledger-mutation';
 
 /** Opens the file picker and then the preview, on top of the current screen or in place of it. */
 export function usePickBackupFile(action: 'push' | 'replace' = 'push'): LedgerMutation<void> {
-  const { filePicker } = usePlatform();
   const navigation = useAppNavigation();
-  return useLedgerMutation(() => filePicker.pickFile(), {
-    onSuccess(file) {
-      if (file) navigation[action]('RestorePreview', { location: file.location });
-    },
-  });
+  return useFilePicker(({ location }) => navigation[action]('RestorePreview', { location }));
 }

@@ -43,34 +43,38 @@ export function RestoreForm({ preview }: { preview: RestorePreview }): ReactElem
     [conflicts, platform],
   );
 
-  const fileSection = (<>
-        <Banner
-          tone="success"
-          icon={ShieldCheck}
-          title="Checksum is valid"
-          message={`Backup made: ${formatTimestamp(backup.header.createdAt, dateOptions)}`}
-        />
-        <CountsTable
-          columns={['In file', 'Here now']}
-          rows={toCountsRows(backup.header.counts, localCounts)}
-        />
-</>);
-  const choiceSection = (<>
-        <NoteList
-          title={`${formatCount(conflicts.length, 'conflict')} if you merge`}
-          notes={conflictNotes}
-        />
-        <RestoreModePicker
-          preview={preview}
-          value={mode}
-          onChange={(chosenMode) => !restore.isPending && setMode(chosenMode)}
-        />
-</>);
+  const fileSection = (
+    <>
+      <Banner
+        tone="success"
+        icon={ShieldCheck}
+        title="Checksum is valid"
+        message={`Backup made: ${formatTimestamp(backup.header.createdAt, dateOptions)}`}
+      />
+      <CountsTable
+        columns={['In file', 'Here now']}
+        rows={toCountsRows(backup.header.counts, localCounts)}
+      />
+    </>
+  );
+  const choiceSection = (
+    <>
+      <NoteList
+        title={`${formatCount(conflicts.length, 'conflict')} if you merge`}
+        notes={conflictNotes}
+      />
+      <RestoreModePicker
+        preview={preview}
+        value={mode}
+        onChange={(chosenMode) => !restore.isPending && setMode(chosenMode)}
+      />
+    </>
+  );
 
   return (
     <>
       <ScreenScrollView width="wide">
-<Columns first={fileSection} second={choiceSection} />
+        <Columns first={fileSection} second={choiceSection} />
       </ScreenScrollView>
       <OperationBar {...restore} failureMessage="Nothing was changed.">
         <Text variant="caption" className="text-center">

@@ -66,7 +66,12 @@ export function RestoreResultScreen({
             onPress={() => undo.mutate()}
           />
         )}
-        <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: isCollectionChange ? 'Games' : 'Plays' })} />
+        <Button
+          label="Done"
+          onPress={() =>
+            navigation.popTo('Tabs', { screen: isCollectionChange ? 'Games' : 'Plays' })
+          }
+        />
       </OperationBar>
     </Screen>
   );

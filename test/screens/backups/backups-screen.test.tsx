@@ -56,7 +56,9 @@ test('sharing opens the share sheet, and does not claim that the file was saved'
 test('a backup is saved to a directory where the platform offers that', async () => {
   const { context, backup } = await createLedgerWithBackup();
   const saveToDirectory = jest.fn().mockResolvedValue('saved');
-  await openBackups(context, { shareSheet: { ...createDeviceMocks().shareSheet, saveToDirectory } });
+  await openBackups(context, {
+    shareSheet: { ...createDeviceMocks().shareSheet, saveToDirectory },
+  });
   await pressControl('Save to folder');
   expect(await screen.findByText('Saved to your folder')).toBeOnTheScreen();
   expect(saveToDirectory).toHaveBeenCalledWith(backup.location);
