@@ -36,7 +36,12 @@ function SuggestedGames({
       contentContainerClassName="gap-2.5 px-3"
     >
       {games.map((game) => (
-        <Touchable key={game.id} onPress={() => onPick(game)} className="w-[76px] gap-1">
+        <Touchable
+          key={game.id}
+          aria-label={game.name}
+          onPress={() => onPick(game)}
+          className="w-[76px] gap-1"
+        >
           <GameCover game={game} size={76} />
           <Text
             variant="caption"
