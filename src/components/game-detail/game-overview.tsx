@@ -19,6 +19,8 @@ import type { Tone } from '@/components/ui/tones';
 import { COLLECTION_STATUS_LABELS, RESULT_MODE_LABELS } from '@/lib/labels';
 import type { CollectionStatus, Game, ResultMode } from '@/schemas/game';
 
+const LONG_NAME_LENGTH = 40;
+
 const STATUS_BADGES: Record<CollectionStatus, { icon: LucideIcon; tone: Tone }> = {
   owned: { icon: Check, tone: 'success' },
   wishlist: { icon: Heart, tone: 'primary' },
@@ -39,7 +41,11 @@ export function GameOverview({ game }: { game: Game }): ReactElement {
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text variant="display" role="heading" className="max-w-full">
+        <Text
+          variant={game.name.length > LONG_NAME_LENGTH ? 'heading' : 'display'}
+          role="heading"
+          className="max-w-full"
+        >
           {game.name}
         </Text>
         <Badge

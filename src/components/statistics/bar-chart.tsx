@@ -46,11 +46,17 @@ export function BarChart<Item>({ items, toRow, hasTracks }: BarChartProps<Item>)
           >
             {row.image}
             <View className="flex-1 gap-1">
-              <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-                <Text variant="caption" font="semibold" color="foreground" numberOfLines={2}>
+              <View className="flex-row items-end gap-3">
+                <Text
+                  variant="caption"
+                  font="semibold"
+                  color="foreground"
+                  numberOfLines={2}
+                  className="min-w-0 flex-1"
+                >
                   {row.label}
                 </Text>
-                <Text variant="caption" color="foreground">
+                <Text variant="caption" color="foreground" className="max-w-[55%] text-right">
                   {row.valueText}
                 </Text>
               </View>

@@ -13,7 +13,7 @@ const RADIUS = HEIGHT / 2;
 interface BarProps {
   /** From 0 to 1. */
   fraction: number;
-  /** Also draws the remainder, for a share of a whole. */
+  /** Draws the whole remainder, for a share. Without it, only a dot marks a zero. */
   hasTrack?: boolean;
 }
 
@@ -30,7 +30,12 @@ export function Bar({ fraction, hasTrack }: BarProps): ReactElement {
   return (
     <View aria-hidden onLayout={({ nativeEvent }) => setTotalWidth(nativeEvent.layout.width)}>
       <Svg width="100%" height={HEIGHT}>
-        {hasTrack && <Rect width="100%" height={HEIGHT} rx={RADIUS} fill={colors.secondary} />}
+        <Rect
+          width={hasTrack ? '100%' : HEIGHT}
+          height={HEIGHT}
+          rx={RADIUS}
+          fill={colors.secondary}
+        />
         <AnimatedRect
           animatedProps={animatedProps}
           height={HEIGHT}

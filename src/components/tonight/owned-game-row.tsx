@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateOptions } from '@/hooks/use-date-options';
-import { formatDaysAgo } from '@/lib/format-dates';
+import { formatLastPlayed } from '@/lib/format-catalog';
 import type { TonightGame } from '@/schemas/tonight';
 
 export const OWNED_GAME_ROW_HEIGHT = 78;
@@ -34,11 +34,7 @@ export const OwnedGameRow = memo(function OwnedGameRow({
             {game.name}
           </Text>
           <GameFacts game={game} />
-          <Text variant="caption">
-            {game.lastPlayedOn
-              ? `Played ${formatDaysAgo(game.lastPlayedOn, now)}`
-              : 'Not played yet'}
-          </Text>
+          <Text variant="caption">{formatLastPlayed(game.lastPlayedOn, now)}</Text>
         </View>
       </Touchable>
       <IconButton

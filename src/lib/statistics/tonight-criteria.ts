@@ -1,4 +1,5 @@
 import { formatCount, formatNumber } from '@/lib/format-values';
+import { stepCount } from '@/lib/step-count';
 import { LIMITS } from '@/schemas/limits';
 import {
   MINUTES_STEP,
@@ -9,9 +10,8 @@ import {
 
 /** Returns the next multiple of `MINUTES_STEP` in `direction`, so a typed 50 steps to 45 or 60. */
 export function stepMinutes(minutes: number, direction: -1 | 1): number {
-  const roundToStep = direction > 0 ? Math.floor : Math.ceil;
-  const steppedMinutes = (roundToStep(minutes / MINUTES_STEP) + direction) * MINUTES_STEP;
-  return Math.min(LIMITS.minutes, Math.max(MINUTES_STEP, steppedMinutes));
+  const range = { stepSize: MINUTES_STEP, maximum: LIMITS.minutes };
+  return Math.max(MINUTES_STEP, stepCount(minutes, direction, range));
 }
 
 /** Returns null unless `text` is a whole number of minutes within the limits. */
