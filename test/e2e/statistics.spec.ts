@@ -1,3 +1,4 @@
+import { fillField } from '@dev/browser/catalog-steps';
 import { openSummaries, searchTonight } from '@dev/browser/statistics-steps';
 
 import { expect, openPreview, openTab, pressButton, test } from './helpers/fixtures';
@@ -28,7 +29,7 @@ test('acceptance 5: voiding a play lowers the 7-day count and restoring it retur
 
   await pressButton(page, /^Latest play/);
   await pressButton(page, 'Void');
-  await page.getByRole('textbox', { name: 'Reason' }).fill('duplicate');
+  await fillField(page, 'Reason', 'duplicate');
   await pressButton(page, 'Void play');
   await expectWeeklyPlayCount(page, initialCount - 1);
 
@@ -63,7 +64,7 @@ test('acceptance 6: 4 players and 60 minutes list A then B, also after a reload'
       'Max players',
       'Typical minutes',
     ].entries()) {
-      await page.getByRole('textbox', { name, exact: true }).fill(values[index]);
+      await fillField(page, name, values[index]);
     }
     await pressButton(page, 'Save');
     await expect(page.getByRole('button', { name: new RegExp(`^${values[0]},`) })).toBeVisible();

@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateOptions } from '@/hooks/use-date-options';
-import { formatLastPlayed } from '@/lib/format-catalog';
+import { formatDaysAgo } from '@/lib/format-dates';
+import { formatCount, formatPlayerRange } from '@/lib/format-values';
 import type { TonightGame } from '@/schemas/tonight';
 
 export const OWNED_GAME_ROW_HEIGHT = 78;
@@ -22,9 +23,13 @@ export const OwnedGameRow = memo(function OwnedGameRow({
 }): ReactElement {
   const navigation = useAppNavigation();
   const { now } = useDateOptions();
+  const lastPlayedText = game.lastPlayedOn
+    ? `Played ${formatDaysAgo(game.lastPlayedOn, now)}`
+    : 'Not played yet';
   return (
     <Card className="grow flex-row items-center gap-1 p-0 pr-3">
       <Touchable
+        aria-label={`${game.name}, for ${formatPlayerRange(game)}, ${formatCount(game.typicalMinutes, 'minute')}. ${lastPlayedText}`}
         onPress={() => navigation.push('GameDetail', { gameId: game.id })}
         className="flex-1 flex-row items-center gap-3 p-2"
       >
@@ -34,7 +39,7 @@ export const OwnedGameRow = memo(function OwnedGameRow({
             {game.name}
           </Text>
           <GameFacts game={game} />
-          <Text variant="caption">{formatLastPlayed(game.lastPlayedOn, now)}</Text>
+          <Text variant="caption">{lastPlayedText}</Text>
         </View>
       </Touchable>
       <IconButton
