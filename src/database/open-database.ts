@@ -14,6 +14,8 @@ const CONNECTION_PRAGMAS = [
   'recursive_triggers = ON',
   // 32 MiB at most. With the default of 2 MiB, a large restore writes each index page many times.
   'cache_size = -32768',
+  // Multi-row inserts otherwise spill their statement journals to temporary files.
+  'temp_store = MEMORY',
 ];
 
 export async function openDatabase(databaseFile: DatabaseFile): Promise<Database> {

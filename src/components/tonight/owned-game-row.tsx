@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateOptions } from '@/hooks/use-date-options';
-import { formatDaysAgo } from '@/lib/format-dates';
+import { formatLastPlayed } from '@/lib/format-catalog';
 import { formatCount, formatPlayerRange } from '@/lib/format-values';
 import type { TonightGame } from '@/schemas/tonight';
 
@@ -23,9 +23,7 @@ export const OwnedGameRow = memo(function OwnedGameRow({
 }): ReactElement {
   const navigation = useAppNavigation();
   const { now } = useDateOptions();
-  const lastPlayedText = game.lastPlayedOn
-    ? `Played ${formatDaysAgo(game.lastPlayedOn, now)}`
-    : 'Not played yet';
+  const lastPlayedText = formatLastPlayed(game.lastPlayedOn, now);
   return (
     <Card className="grow flex-row items-center gap-1 p-0 pr-3">
       <Touchable
