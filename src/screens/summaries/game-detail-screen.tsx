@@ -55,7 +55,7 @@ export function GameDetailScreen({ route }: StaticScreenProps<{ gameId: string }
                   <RecentPlays
                     listTitle={game.name}
                     filter={{ gameId }}
-                    emptyMessage="Not played yet. Record a play to start its history."
+                    emptyMessage="No plays yet. Record a play to start its history."
                   />
                 }
               />

@@ -36,7 +36,7 @@ test('acceptance 6: 4 players and 60 minutes list A then B, also when repeated',
 test('each row says when its game was last played', async () => {
   await openTonight();
   expect(screen.getByRole('button', { name: /^A, .*Played \d days ago$/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^B, .*Not played yet$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^B, .*No plays yet$/ })).toBeOnTheScreen();
 });
 
 test('an empty result names the values and offers the shortest game', async () => {
