@@ -12,6 +12,9 @@ import type { PreviewOptions } from './preview-options';
 
 const PREPARED_KEY = 'boxlid-ledger-prepared';
 
+/** Browser file access is slow. With these, each page is written once, and no journal is. */
+const BULK_LOAD_PRAGMAS = ['cache_size = -262144', 'journal_mode = OFF', 'temp_store = MEMORY'];
+
 function removeLedgerParameter(): void {
   const url = new URL(window.location.href);
   url.searchParams.delete('ledger');
@@ -32,8 +35,8 @@ export async function prepareLedger(
   const context = await createServiceContext(platform);
   if (ledger !== 'empty') {
     const createLedger = ledger === 'large' ? createLargeLedger : createSampleLedger;
-    // A page cache that holds the whole ledger avoids rewriting index pages during the insert.
-    await sql`PRAGMA cache_size = -131072`.execute(context.database);
+    for (const pragma of BULK_LOAD_PRAGMAS)
+      await sql.raw(`PRAGMA ${pragma}`).execute(context.database);
     await insertLedger(context, createLedger(context.getCurrentTime()));
   }
   await context.database.destroy();
