@@ -1,4 +1,5 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import type { ReactElement } from 'react';
 
 import { CountsTable, type CountsRow } from '@/components/backups/counts-table';
@@ -35,6 +36,7 @@ export function ImportForm({ fileName, preview }: ImportFormProps): ReactElement
   const platform = usePlatform();
   const navigation = useAppNavigation();
   const { source, findings, hasChanges } = preview;
+  const hasUnusableRecords = source.unusableRecords.length > 0;
   const importing = useOperation(
     (context, _: void, onProgress) => importSource(context, source, onProgress),
     {
@@ -50,8 +52,8 @@ export function ImportForm({ fileName, preview }: ImportFormProps): ReactElement
     <>
       <ScreenScrollView>
         <Banner
-          tone="success"
-          icon={FileCheck}
+          tone={hasUnusableRecords ? 'warning' : 'success'}
+          icon={hasUnusableRecords ? FileExclamationPoint : FileCheck}
           title={IMPORT_FORMAT_LABELS[source.format]}
           message={fileName}
         />

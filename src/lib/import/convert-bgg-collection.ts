@@ -10,13 +10,13 @@ import { UNDATED_TIMESTAMP, type ImportSource, type SourceGame } from './import-
 /** A spreadsheet may group thousands (`1,200`, `1.200`, `1 200`) or add decimals (`60.0`). */
 const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[.,'’\s]\d{3})+)(?:[.,]0{1,2})?$/;
 
-/** The format writes 0 for an unknown number. */
+/** The format writes 0 for an unknown number. An unreadable one is unknown too. */
 const positiveIntegerSchema = z
   .string()
   .regex(INTEGER_PATTERN)
   .transform((text) => Number(text.replace(INTEGER_PATTERN, '$1').replace(/\D/g, '')) || null)
   .pipe(z.int().nullable())
-  .default(null);
+  .catch(null);
 
 const flagSchema = z
   .stringbool({ truthy: ['1', '1.0', 'true', 'yes'], falsy: ['', '0', '0.0', 'false', 'no'] })

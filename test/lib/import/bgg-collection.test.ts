@@ -86,6 +86,11 @@ it.each([
   expect(await convertRows([row])).toMatchObject([{ typicalMinutes }]);
 });
 
+it('keeps a game with an unreadable number, and lists it to check', async () => {
+  const plan = await planFile(buildCollectionFile([{ maxplayers: '#N/A' }]));
+  expect(getFindings(plan, 'playerRangeAssumed')).toMatchObject([{ subject: 'Azul' }]);
+});
+
 describe('a file that a spreadsheet saved again gives the same result', () => {
   const rows = [
     { comment: 'Line 1; a, b\nLine 2' },
