@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,6 +44,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { sidePadding } = useLayout();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  // The sheet has no height until it is measured, and an unbounded list would mount every row.
+  const { height: maxHeight } = useWindowDimensions();
   const isTall = size === 'tall';
 
   const header = (
@@ -81,7 +83,7 @@ export function Sheet({
         {isTall ? (
           <View
             className="flex-1 px-4"
-            style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) }}
+            style={{ maxHeight, paddingBottom: Math.max(keyboardHeight, insets.bottom) }}
           >
             {header}
             {children}
