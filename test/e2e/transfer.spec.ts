@@ -60,3 +60,18 @@ test('an import survives a relaunch, and the same file then has nothing new', as
   await chooseImportFile(page, 'bg-stats-export.json');
   await expect(page.getByText('This file has nothing new to import.')).toBeVisible();
 });
+
+test('the preview of 3,000 games lists them without mounting every row', async ({ page }) => {
+  const rows = Array.from({ length: 3000 }, (_, index) => `Title ${index},${index + 1},1`);
+  await openPreview(page, { ledger: 'empty' });
+  await openImport(page);
+  await chooseImportFile(page, {
+    name: 'collection.csv',
+    text: ['objectname,objectid,own', ...rows].join('\n'),
+  });
+
+  await pressButton(page, /^3,000 games set to highest score wins/);
+
+  await expect(page.getByText('Title 0', { exact: true })).toBeVisible();
+  expect(await page.getByText(/^Title \d+$/).count()).toBeLessThan(100);
+});

@@ -47,7 +47,7 @@ export function ExportForm({ playCount, latestSnapshot }: ExportOverview): React
       </ScreenScrollView>
       <OperationBar {...sharing} failureMessage="Couldn’t export.">
         <Text variant="caption" className="text-center">
-          Oldest play first. Voided plays are left out.
+          Voided plays are left out.
         </Text>
         <Button
           label={`Export ${formatCount(playCount, 'play')}`}

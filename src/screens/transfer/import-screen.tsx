@@ -28,7 +28,7 @@ export function ImportScreen(): ReactElement {
       </ScreenScrollView>
       <BottomBar>
         <Text variant="caption" className="text-center">
-          The file is read on this device. Nothing is sent.
+          Nothing leaves this device.
         </Text>
         <Button
           label="Choose a file"
