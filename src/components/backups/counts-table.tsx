@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -25,16 +26,21 @@ const ROW_LABELS: [keyof LedgerCounts, string][] = [
   ['photos', 'Photos'],
 ];
 
+const MAX_INLINE_FONT_SCALE = 1.15;
+
 export function toCountsRows(first: LedgerCounts, second: LedgerCounts): CountsRow[] {
   return ROW_LABELS.map(([key, label]) => ({ label, counts: [first[key], second[key]] }));
 }
 
 export function CountsTable({ columns, rows }: CountsTableProps): ReactElement {
+  // With large text, the figures move below their label and take the full width.
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const figuresClasses = clsx('flex-row', isStacked ? 'w-full' : 'w-[68%]');
   return (
     <Card className="pb-1 pt-3">
-      <View aria-hidden className="flex-row items-end justify-end pb-2">
+      <View aria-hidden className={clsx(figuresClasses, 'items-end self-end pb-2')}>
         {columns.map((column) => (
-          <Text key={column} variant="label" className="min-w-[31%] shrink pl-2 text-right">
+          <Text key={column} variant="label" className="flex-1 text-right">
             {column}
           </Text>
         ))}
@@ -48,11 +54,11 @@ export function CountsTable({ columns, rows }: CountsTableProps): ReactElement {
           className="flex-row flex-wrap items-center justify-end border-t border-border py-2"
         >
           <Text className="grow">{label}</Text>
-          <View className="min-w-[62%] flex-row">
-            <Text font="bold" className="grow basis-0 pl-2 text-right">
+          <View className={figuresClasses}>
+            <Text font="bold" className="flex-1 text-right">
               {formatNumber(first)}
             </Text>
-            <Text className="grow basis-0 pl-2 text-right">{formatNumber(second)}</Text>
+            <Text className="flex-1 text-right">{formatNumber(second)}</Text>
           </View>
         </View>
       ))}

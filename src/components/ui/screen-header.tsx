@@ -33,6 +33,7 @@ export function ScreenHeader({ title, leading, trailing, width }: ScreenHeaderPr
           variant="unsized"
           font="display"
           role="heading"
+          aria-level={1}
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
           className="shrink text-center text-[24px]"

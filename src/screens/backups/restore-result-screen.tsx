@@ -7,7 +7,7 @@ import { CountsTable, toCountsRows } from '@/components/backups/counts-table';
 import { OperationBar } from '@/components/backups/operation-bar';
 import { StatusCard } from '@/components/backups/status-card';
 import { Button } from '@/components/ui/button';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { Columns, Screen, ScreenScrollView } from '@/components/ui/screen';
 import { CloseButton, ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -44,15 +44,24 @@ export function RestoreResultScreen({
     : formatCount(countsAfter.plays, 'play');
   return (
     <Screen>
-      <ScreenHeader title="Result" leading={<CloseButton />} />
-      <ScreenScrollView>
-        <StatusCard
-          tone="success"
-          icon={kind === 'undo' ? Undo2 : Check}
-          title={TITLES[kind]}
-          message={`Your ledger now has ${summary}.`}
+      <ScreenHeader title="Result" leading={<CloseButton />} width="wide" />
+      <ScreenScrollView width="wide">
+        <Columns
+          first={
+            <StatusCard
+              tone="success"
+              icon={kind === 'undo' ? Undo2 : Check}
+              title={TITLES[kind]}
+              message={`Your ledger now has ${summary}.`}
+            />
+          }
+          second={
+            <CountsTable
+              columns={['Now', 'Before']}
+              rows={toCountsRows(countsAfter, countsBefore)}
+            />
+          }
         />
-        <CountsTable columns={['Now', 'Before']} rows={toCountsRows(countsAfter, countsBefore)} />
         <Text variant="caption" className="px-4 text-center">
           Your ledger from before this step is kept as a checkpoint under Backups.
         </Text>
