@@ -34,16 +34,7 @@ export async function waitUntilStable(page: Page): Promise<void> {
   throw new Error(`The page still changes after ${MAX_STABILITY_CHECKS * STABLE_INTERVAL_MS} ms`);
 }
 
-/** Approximates a phone's text size setting for the text that is on the page now. */
-export function scaleText(page: Page, factor: number): Promise<void> {
-  return page.locator('[dir="auto"], input, textarea').evaluateAll((elements, scale) => {
-    const sizes = elements.map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    });
-    for (const { element, fontSize, lineHeight } of sizes) {
-      element.style.fontSize = `${fontSize * scale}px`;
-      if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
-    }
-  }, factor);
+/** Approximates a phone's text size setting. Only text that follows that setting is sized in rem. */
+export async function scaleText(page: Page, factor: number): Promise<void> {
+  await page.addStyleTag({ content: `html { font-size: ${factor * 100}%; }` });
 }

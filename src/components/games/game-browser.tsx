@@ -9,7 +9,6 @@ import { FloatingButton } from '@/components/ui/floating-button';
 import { QueryView } from '@/components/ui/query-view';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useGameList } from '@/hooks/use-game-list';
-import { useLayout } from '@/hooks/use-layout';
 import { COLLECTION_STATUS_LABELS } from '@/lib/labels';
 import type { CatalogSort, GameLayout } from '@/schemas/catalog';
 import type { CollectionStatus, Game } from '@/schemas/game';
@@ -18,7 +17,8 @@ import { GameFilters } from './game-filters';
 import { GAME_ROW_HEIGHT, GameRow } from './game-row';
 import { GameTile } from './game-tile';
 
-const MIN_TILE_WIDTHS = { narrow: 136, wide: 170 };
+/** Gives two columns on a 320 pt screen. */
+const MIN_TILE_WIDTH = 136;
 
 interface GameBrowserProps {
   gameCount: number;
@@ -29,12 +29,10 @@ interface GameBrowserProps {
 /** The search field, the status filter and the games that match them. */
 export function GameBrowser({ gameCount, sort, layout }: GameBrowserProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<CollectionStatus>();
   const search = searchText.trim();
   const { query, loadNextPage } = useGameList({ search, status, sort });
-  const minTileWidth = MIN_TILE_WIDTHS[isWide ? 'wide' : 'narrow'];
 
   const openGame = useCallback(
     (game: Game) => navigation.navigate('GameDetail', { gameId: game.id }),
@@ -70,7 +68,7 @@ export function GameBrowser({ gameCount, sort, layout }: GameBrowserProps): Reac
         {(games) => (
           <CatalogList
             items={games}
-            minItemWidth={layout === 'grid' ? minTileWidth : MIN_ROW_WIDTH}
+            minItemWidth={layout === 'grid' ? MIN_TILE_WIDTH : MIN_ROW_WIDTH}
             contentKey={[search, status, sort].join()}
             emptyState={query.isPlaceholderData ? null : emptyState}
             onEndReached={loadNextPage}

@@ -10,7 +10,8 @@ const CONTROL_SELECTOR = [
 
 /** Returns one line for each element that violates a rule. By default, all rules run. */
 export async function findAxeViolations(page: Page, ruleId?: string) {
-  const builder = new AxeBuilder({ page });
+  // Legacy mode saves opening a second page, which only cross-origin frames need.
+  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (ruleId ? builder.withRules(ruleId) : builder).analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
