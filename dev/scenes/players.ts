@@ -12,7 +12,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'players-form-duplicate',
-    async runSteps(page) {
+    runSteps: async (page) => {
       await openTab(page, 'Players');
       await pressButton(page, 'Add a player');
       await fillField(page, 'Nickname', 'ann');
@@ -21,7 +21,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'players-picker',
-    async runSteps(page) {
+    runSteps: async (page) => {
       await pressButton(page, 'Play again');
       await pressButton(page, 'All players');
       await fillField(page, 'Search or add a player', 'o');
