@@ -26,6 +26,9 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
   const feedbackSender = createFakeFeedbackSender(options.feedback);
   window.feedbackRequestBodies = feedbackSender.requestBodies;
 
+  const uses24HourClock = !Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
+    .hour12;
+
   const platform = {
     ...createExpoPlatform(feedbackSender),
     files,
@@ -34,6 +37,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     filePicker: createBrowserFilePicker(files),
     shareSheet: createBrowserShareSheet(files),
     DateTimePicker: BrowserDateTimePicker,
+    uses24HourClock: () => uses24HourClock,
     getFirstWeekday: () => 1 as const,
     openSettings: async () => window.alert('On a phone, this opens Settings.'),
     playSaveHaptic: () => {},
