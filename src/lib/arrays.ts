@@ -20,3 +20,13 @@ export function groupByKey<Item, Key>(
   }
   return groups;
 }
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/** Returns the `items` that `ids` name, in the order of `ids`. An unknown id is skipped. */
+export function resolveIds<Item extends { id: string }>(ids: string[], items: Item[]): Item[] {
+  const itemsById = indexById(items);
+  return ids.flatMap((id) => itemsById.get(id) ?? []);
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { formatNumber } from '@/lib/format-values';
 import { countCodePoints, sanitizeText } from '@/lib/text';
 import { isUtcTimestamp, isZonedTimestamp } from '@/lib/timestamps';
 
@@ -28,7 +29,19 @@ export function createTextInputSchema(maxLength: number, requiredMessage?: strin
     .overwrite((text) => sanitizeText(text).trim())
     .refine(
       (text) => isWithinLength(text, maxLength),
-      `Use ${maxLength.toLocaleString('en-US')} characters or fewer.`,
+      `Use ${formatNumber(maxLength)} characters or fewer.`,
     );
   return requiredMessage === undefined ? schema : schema.min(1, requiredMessage);
+}
+
+/** Accepts digits only: `Number` alone would read "1.000" as 1 and "1e2" as 100. */
+export function createCountInputSchema(maximum: number): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= maximum,
+      `Enter a whole number from 1 to ${formatNumber(maximum)}.`,
+    )
+    .transform(Number);
 }

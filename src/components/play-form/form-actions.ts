@@ -1,5 +1,6 @@
 import type { FieldPath, FieldPathValue, UseFormReturn } from 'react-hook-form';
 
+import { toFormPlayer } from '@/lib/plays/form-values';
 import { toggleId, toggleTiedWinner } from '@/lib/plays/form-winners';
 import { pauseTimer, startTimer, toTimedMinutes } from '@/lib/plays/timer';
 import { isScoreMode } from '@/lib/winners';
@@ -33,11 +34,7 @@ export function setGame(form: PlayForm, game: Game): void {
 }
 
 export function setPlayers(form: PlayForm, players: FormPlayer[]): void {
-  setField(
-    form,
-    'players',
-    players.map(({ id, nickname }) => ({ id, nickname })),
-  );
+  setField(form, 'players', players.map(toFormPlayer));
 }
 
 export function togglePlayer(form: PlayForm, player: FormPlayer): void {

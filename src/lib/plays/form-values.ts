@@ -1,11 +1,15 @@
 import type { Game } from '@/schemas/game';
 import type { PlayInput, PlaySnapshot } from '@/schemas/play';
-import type { PlayFormValues } from '@/schemas/play-form';
+import type { FormPlayer, PlayFormValues } from '@/schemas/play-form';
 
 import { formatCount, formatPlayerRange } from '../format-values';
 import { toZonedTimestamp } from '../timestamps';
 import { computeWinnerIds, getFormScore } from './form-winners';
 import { STOPPED_TIMER } from './timer';
+
+export function toFormPlayer({ id, nickname }: FormPlayer): FormPlayer {
+  return { id, nickname };
+}
 
 export function createFormValues(game: Game | null, now: Date): PlayFormValues {
   return {

@@ -1,4 +1,4 @@
-import { groupByKey } from '@/lib/arrays';
+import { groupByKey, resolveIds } from '@/lib/arrays';
 import { toIdentityKey } from '@/lib/text';
 import { selectGamesByIds } from '@/repositories/game-records';
 import { selectActivePlayers, selectNewestGames } from '@/repositories/play-suggestions';
@@ -28,11 +28,6 @@ function takeDistinct<Item>(
   return [...groupByKey(items, getKey).values()]
     .slice(0, maxCount)
     .flatMap((group) => group.slice(0, 1));
-}
-
-/** Returns the records that `ids` name, in the order of `ids`. */
-function resolveIds<Item extends { id: string }>(ids: string[], records: Item[]): Item[] {
-  return ids.flatMap((id) => records.find((record) => record.id === id) ?? []);
 }
 
 /** Suggests what was played last, with current names, then fills up from the catalog and roster. */

@@ -1,4 +1,5 @@
-import { createFormValues, toCorrectionValues } from '@/lib/plays/form-values';
+import { resolveIds } from '@/lib/arrays';
+import { createFormValues, toCorrectionValues, toFormPlayer } from '@/lib/plays/form-values';
 import { selectGamesByIds } from '@/repositories/game-records';
 import { selectPlayersByIds } from '@/repositories/player-records';
 import { PLAY_DRAFT_SETTING, type PlayFormValues } from '@/schemas/play-form';
@@ -26,8 +27,7 @@ async function getExistingPlayers(
   { database }: ServiceContext,
   playerIds: string[],
 ): Promise<Player[]> {
-  const players = await selectPlayersByIds(database, playerIds);
-  return playerIds.flatMap((playerId) => players.find(({ id }) => id === playerId) ?? []);
+  return resolveIds(playerIds, await selectPlayersByIds(database, playerIds));
 }
 
 export async function prepareNewPlay(
@@ -44,7 +44,7 @@ export async function prepareNewPlay(
   );
   return {
     ...createFormValues(await getGame(context, snapshot.gameId), now),
-    players: players.filter(({ active }) => active).map(({ id, nickname }) => ({ id, nickname })),
+    players: players.filter(({ active }) => active).map(toFormPlayer),
     location: snapshot.location,
   };
 }
@@ -57,7 +57,10 @@ export async function prepareCorrection(
   return toCorrectionValues(snapshot, await getGame(context, snapshot.gameId));
 }
 
-/** Returns the stored draft with current names, and without a game or player that is gone. */
+/**
+ * Returns the stored draft with current names, and without a game or player that was deleted.
+ * It takes the game's current result mode, unless the user chose another one for this play.
+ */
 export async function getPlayDraft(context: ServiceContext): Promise<ResumedDraft | null> {
   const draft = await getSetting(context, PLAY_DRAFT_SETTING);
   if (!draft) return null;
@@ -72,8 +75,11 @@ export async function getPlayDraft(context: ServiceContext): Promise<ResumedDraf
     .map(({ nickname }) => nickname);
   if (draft.game && !game) removedNames.unshift(draft.game.name);
 
+  const hasOwnMode = draft.resultMode !== draft.game?.resultMode;
+  const resultMode = game && !hasOwnMode ? game.resultMode : draft.resultMode;
+
   return {
-    values: { ...draft, game, players: players.map(({ id, nickname }) => ({ id, nickname })) },
+    values: { ...draft, game, resultMode, players: players.map(toFormPlayer) },
     removedNames,
   };
 }

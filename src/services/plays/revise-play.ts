@@ -1,12 +1,11 @@
+import { areJsonValuesEqual } from '@/lib/backup/canonical-json';
 import { AppError } from '@/lib/errors';
 import { getTimestampAfter } from '@/lib/timestamps';
 import { appendRevisions } from '@/repositories/revision-writes';
 import {
   optionalReasonSchema,
-  playSnapshotSchema,
   requiredReasonSchema,
   type PlayInput,
-  type PlaySnapshot,
   type RevisionKind,
 } from '@/schemas/play';
 
@@ -28,11 +27,6 @@ const STATUS_RULES = {
   restore: { requiredStatus: 'voided', userMessage: 'This play is already active.' },
 };
 
-function serializeSnapshot(snapshot: PlaySnapshot): string {
-  // Parsing puts the keys in the schema's order.
-  return JSON.stringify(playSnapshotSchema.parse(snapshot));
-}
-
 async function revisePlay(context: ServiceContext, request: RevisionRequest): Promise<void> {
   const { playId, kind, input } = request;
   const reason = (kind === 'restore' ? optionalReasonSchema : requiredReasonSchema).parse(
@@ -49,7 +43,7 @@ async function revisePlay(context: ServiceContext, request: RevisionRequest): Pr
     }
 
     const snapshot = input ? await buildSnapshot(transaction, input, play.snapshot) : play.snapshot;
-    if (input && serializeSnapshot(snapshot) === serializeSnapshot(play.snapshot)) {
+    if (input && areJsonValuesEqual(snapshot, play.snapshot)) {
       throw new AppError(`Correction of play ${playId} equals its latest snapshot`, {
         userMessage: 'Nothing has changed yet, so there is nothing to correct.',
       });

@@ -1,3 +1,4 @@
+import { upsertGames } from '@/repositories/game-records';
 import { upsertPlayers } from '@/repositories/player-records';
 import { PLAY_DRAFT_SETTING } from '@/schemas/play-form';
 import { deleteGame } from '@/services/games/game-commands';
@@ -62,4 +63,15 @@ test('a resumed draft has current names and reports what was deleted', async () 
     values: { game: null, players: [{ nickname: 'Bob' }], scoreTexts: { [bo.id]: '2' } },
     removedNames: ['Azul', 'Ann'],
   });
+});
+
+test.each([
+  ['follows the edited mode of its game', 'highest', 'lowest'],
+  ['keeps a mode that was chosen for the play', 'none', 'none'],
+] as const)('a resumed draft %s', async (_, draftMode, expectedMode) => {
+  const { context, game, players } = await createLedger({ resultMode: 'highest' });
+  const draft = buildFormValues(game, players, [], { resultMode: draftMode });
+  await saveSetting(context, PLAY_DRAFT_SETTING, draft);
+  await upsertGames(context.database, [{ ...game, resultMode: 'lowest' }]);
+  expect((await getPlayDraft(context)).values.resultMode).toBe(expectedMode);
 });
