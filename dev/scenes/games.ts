@@ -25,7 +25,7 @@ export const SCENES: Scene[] = [
   { name: 'games-empty', query: { ledger: 'empty' }, runSteps: (page) => openTab(page, 'Games') },
   {
     name: 'games-long-name',
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await pressOnGamesTab(page, 'Add a game');
       await fillField(page, 'Name', LONGEST_NAME);
       await page.getByRole('radio', { name: 'Previously owned' }).click();
@@ -39,7 +39,7 @@ export const SCENES: Scene[] = [
   { name: 'games-picker', runSteps: openGamePicker },
   {
     name: 'games-picker-new-game',
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await openGamePicker(page);
       await fillField(page, 'Search games', 'Zendo');
       await pressButton(page, 'Add “Zendo”');
@@ -48,7 +48,7 @@ export const SCENES: Scene[] = [
   { name: 'games-form-new', runSteps: (page) => pressOnGamesTab(page, 'Add a game') },
   {
     name: 'games-form-errors',
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await pressOnGamesTab(page, 'Add a game');
       await fillField(page, 'Min players', '5');
       await fillField(page, 'Typical minutes', '2000');
@@ -58,21 +58,21 @@ export const SCENES: Scene[] = [
   {
     name: 'games-form-camera-denied',
     query: { camera: 'denied' },
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await pressOnGamesTab(page, 'Add a game');
       await pressButton(page, 'Take photo');
     },
   },
   {
     name: 'games-form-photo',
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await openEditor(page, 'Games', 'Wingspan');
       await choosePhoto(page);
     },
   },
   {
     name: 'games-form-delete-refused',
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await openEditor(page, 'Games', 'Wingspan');
       await pressButton(page, 'Delete game');
     },

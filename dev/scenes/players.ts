@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { fillField, openEditor, searchTab } from '../browser/catalog-steps';
 import { openTab, pressButton } from '../browser/preview-page';
 import type { Scene } from '../browser/scene';
@@ -12,7 +14,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'players-form-duplicate',
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await openTab(page, 'Players');
       await pressButton(page, 'Add a player');
       await fillField(page, 'Nickname', 'ann');
@@ -21,7 +23,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'players-picker',
-    runSteps: async (page) => {
+    async runSteps(page: Page): Promise<void> {
       await pressButton(page, 'Play again');
       await pressButton(page, 'All players');
       await fillField(page, 'Search or add a player', 'o');
