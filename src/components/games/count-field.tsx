@@ -73,6 +73,7 @@ export function CountField({
               onBlur={onBlur}
               isInvalid={fieldState.invalid}
               inputMode="numeric"
+              returnKeyType="done"
               selectTextOnFocus
               maxFontSizeMultiplier={1.2}
               textAlign="center"
