@@ -8,7 +8,7 @@ import type { BackupStatus } from '@/services/backups/external-backups';
 
 function formatStatus({ externalBackupCreatedAt, unsavedPlayCount }: BackupStatus): string {
   const hasExternalBackup = externalBackupCreatedAt !== null;
-  if (unsavedPlayCount === 0) return hasExternalBackup ? 'All plays backed up' : '';
+  if (unsavedPlayCount === 0) return hasExternalBackup ? 'No new plays' : '';
   const playCount = formatCount(unsavedPlayCount, 'play');
   return hasExternalBackup ? `${playCount} since the last` : `${playCount} not backed up`;
 }

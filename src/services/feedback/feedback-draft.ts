@@ -4,7 +4,7 @@ import { EMPTY_FEEDBACK_DRAFT, feedbackDraftSchema, type FeedbackDraft } from '@
 import type { FeedbackContext } from './feedback-context';
 
 const DRAFT_FILE: FileLocation = { directory: 'feedback', name: 'draft.json' };
-const STAGED_DRAFT_FILE: FileLocation = { directory: 'temporary', name: 'feedback-draft.json' };
+const STAGED_DRAFT_FILE: FileLocation = { directory: 'feedback', name: 'staged-draft.json' };
 
 export function getScreenshotLocation(name: string): FileLocation {
   return { directory: 'feedback', name };
@@ -21,10 +21,12 @@ function parseDraft(bytes: Uint8Array): FeedbackDraft {
 
 /** Returns the stored draft, without the screenshots whose files no longer exist. */
 export async function getFeedbackDraft({ files }: FeedbackContext): Promise<FeedbackDraft> {
-  const byteCount = await files.getByteCount(DRAFT_FILE);
-  if (byteCount === null) return EMPTY_FEEDBACK_DRAFT;
-  const draft = parseDraft(await files.readBytes(DRAFT_FILE, 0, byteCount));
   const fileNames = (await files.listFiles('feedback')).map(({ name }) => name);
+  // A save that was interrupted between its delete and its move leaves only the staged file.
+  const draftFile = fileNames.includes(DRAFT_FILE.name) ? DRAFT_FILE : STAGED_DRAFT_FILE;
+  const byteCount = await files.getByteCount(draftFile);
+  if (byteCount === null) return EMPTY_FEEDBACK_DRAFT;
+  const draft = parseDraft(await files.readBytes(draftFile, 0, byteCount));
   const screenshotNames = draft.screenshotNames.filter((name) => fileNames.includes(name));
   return { ...draft, screenshotNames };
 }

@@ -35,6 +35,14 @@ test('a write that fails part way leaves the previous draft', async () => {
   expect(await getFeedbackDraft(context)).toEqual(DRAFT);
 });
 
+test('a save that is interrupted before its move keeps the new draft', async () => {
+  const context = createFeedbackContext();
+  await saveFeedbackDraft(context, { ...DRAFT, message: 'Earlier' });
+  context.files.moveFile = () => Promise.reject(new Error('Killed'));
+  await expect(saveFeedbackDraft(context, DRAFT)).rejects.toThrow('Killed');
+  expect(await getFeedbackDraft(context)).toEqual(DRAFT);
+});
+
 test('a corrupt draft file reads as an empty draft', async () => {
   const context = createFeedbackContext();
   await context.files.writeBytes({ directory: 'feedback', name: 'draft.json' }, Buffer.from('{"m'));
