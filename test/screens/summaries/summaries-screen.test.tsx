@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
+import { returnToForeground } from '@test/helpers/app-state';
 import { createLedger } from '@test/helpers/plays';
 import { insertGame, insertPlay } from '@test/helpers/records';
 import { fillField, pressControl, renderApp } from '@test/helpers/render-app';
@@ -60,11 +60,7 @@ test('a screen reader can read every figure', async () => {
 test('the window moves on when the app returns to the foreground', async () => {
   const context = await openSummaries();
   context.setCurrentTime('2027-01-25T12:00:00Z');
-  await act(() => {
-    for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-      if (eventName === 'change') listener('active');
-    }
-  });
+  await returnToForeground();
   expect(await screen.findByLabelText('Plays: 1')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { returnToForeground } from '@test/helpers/app-state';
 import { insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
 import { fillField, openTab, pressControl, renderApp } from '@test/helpers/render-app';
 import { createTestContext } from '@test/helpers/test-context';
@@ -37,6 +38,13 @@ test('each row says when its game was last played', async () => {
   await openTonight();
   expect(screen.getByRole('button', { name: /^A, .*Played \d days ago$/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^B, .*No plays yet$/ })).toBeOnTheScreen();
+});
+
+test('the last-played text moves on when the app returns on another day', async () => {
+  const context = await openTonight();
+  context.setCurrentTime(new Date(2027, 0, 27, 12));
+  await returnToForeground();
+  expect(await screen.findByText('Played 20 days ago')).toBeOnTheScreen();
 });
 
 test('an empty result names the values and offers the shortest game', async () => {
