@@ -29,20 +29,19 @@ interface MinutesStepperProps {
 
 export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  // The typed text is shown only while it belongs to the current value, which buttons also change.
-  const [draft, setDraft] = useState<{ text: string; minutes: number }>();
-  const text = draft?.minutes === minutes ? draft.text : String(minutes);
+  // `minutes` follows a keypress one task later, so the input cannot show it directly.
+  const [text, setText] = useState(String(minutes));
+  const [previousMinutes, setPreviousMinutes] = useState(minutes);
+  if (minutes !== previousMinutes) {
+    setPreviousMinutes(minutes);
+    if (parseMinutes(text) !== minutes) setText(String(minutes));
+  }
   const isInvalid = text !== '' && parseMinutes(text) === null;
 
   function changeText(newText: string): void {
-    const newMinutes = parseMinutes(newText) ?? minutes;
-    setDraft({ text: newText, minutes: newMinutes });
-    onChange(newMinutes);
-  }
-
-  function changeByStep(direction: -1 | 1): void {
-    setDraft(undefined);
-    onChange(stepMinutes(minutes, direction));
+    setText(newText);
+    const newMinutes = parseMinutes(newText);
+    if (newMinutes !== null) onChange(newMinutes);
   }
 
   return (
@@ -56,11 +55,11 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
             incrementLabel="More time"
             canDecrement={minutes > MINUTES_STEP}
             canIncrement={minutes < LIMITS.minutes}
-            onStep={changeByStep}
+            onStep={(direction) => onChange(stepMinutes(minutes, direction))}
           />
         }
       >
-        <View className="mt-1" style={{ width: INPUT_WIDTH * fontScale }}>
+        <View className="mt-1 max-w-full" style={{ width: INPUT_WIDTH * fontScale }}>
           <Input
             aria-label="Available minutes"
             inputMode="numeric"
@@ -69,7 +68,7 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
             value={text}
             isInvalid={isInvalid}
             onChangeText={changeText}
-            onBlur={() => !isInvalid && setDraft(undefined)}
+            onBlur={() => text === '' && setText(String(minutes))}
             style={INPUT_STYLE}
           />
         </View>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { returnToForeground } from '@test/helpers/app-state';
 import { insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
@@ -61,6 +61,13 @@ test('invalid minutes show an error and keep the last result', async () => {
   await fillField('Available minutes', '1441');
   expect(screen.getByText('Enter a whole number from 1 to 1,440.')).toBeOnTheScreen();
   expect(getListedNames()).toEqual(['A', 'B']);
+});
+
+test('a typed digit stays in the input while the result is pending', async () => {
+  await openTonight();
+  await fireEvent.changeText(screen.getByLabelText('Available minutes'), '9');
+  expect(screen.getByLabelText('Available minutes')).toHaveDisplayValue('9');
+  expect(await screen.findByText('No owned game fits 4 players in 9 min.')).toBeOnTheScreen();
 });
 
 test('both inputs are remembered after a relaunch', async () => {
