@@ -57,7 +57,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'play-form-tie',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await replayWithScores(page, ['10', '10', '8']);
       await page.getByRole('checkbox', { name: 'Bo won' }).click();
       await pressButton(page, 'Save');
@@ -67,7 +67,7 @@ export const SCENES: Scene[] = [
   { name: 'play-form-scoring-sheet', runSteps: pressButtons('Play again', /Change scoring/) },
   {
     name: 'play-form-range-warning',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await startPlay(page, 'Codenames');
       await pressButton(page, 'Remove Bo');
       await pressButton(page, 'Save');
@@ -75,7 +75,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'play-form-draft-prompt',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await leaveRunningDraft(page);
       await pressButton(page, 'Record a play');
     },
@@ -83,14 +83,14 @@ export const SCENES: Scene[] = [
   { name: 'play-detail', runSteps: pressButtons(/^Latest play/) },
   {
     name: 'play-detail-cooperative',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await searchPlays(page, 'Pandemic');
       await openPlay(page, /^Pandemic/);
     },
   },
   {
     name: 'play-detail-voided',
-    async runSteps(page) {
+    async runSteps(page: Page): Promise<void> {
       await showVoidedPlays(page);
       await openPlay(page, /^Catan Voided/);
     },

@@ -1,7 +1,8 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 import * as z from 'zod';
 
 import { CONTEXT_OPTIONS, getLaunchOptions, VIEWPORTS } from '../browser/chromium';
@@ -13,7 +14,7 @@ type ViewportName = keyof typeof VIEWPORTS;
 
 const VIEWPORT_NAMES = Object.keys(VIEWPORTS) as ViewportName[];
 const THEMES = ['light', 'dark'] as const;
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 60_000;
 
 const USAGE = `Usage: npm run capture-screenshots -- OUTPUT_DIRECTORY [options]
   --scene PREFIX     Scenes whose name starts with PREFIX
@@ -47,31 +48,39 @@ function parseOptions(): Options {
   return result.data;
 }
 
+async function captureVariants(page: Page, pathPrefix: string, options: Options): Promise<void> {
+  for (const viewportName of options.viewport) {
+    await page.setViewportSize(VIEWPORTS[viewportName]);
+    for (const theme of options.theme) {
+      await page.emulateMedia({ colorScheme: theme });
+      await waitUntilStable(page);
+      const filePath = `${pathPrefix}.${viewportName}.${theme}.png`;
+      await page.screenshot({ path: filePath });
+      console.log(filePath);
+    }
+  }
+}
+
+/** Opens the scene once and resizes it, as a rotation or a split screen does. */
 async function captureScene(
   browser: Browser,
   baseURL: string,
   scene: Scene,
-  viewportName: ViewportName,
   options: Options,
 ): Promise<void> {
-  const viewport = VIEWPORTS[viewportName];
+  const viewport = VIEWPORTS[options.viewport[0] ?? 'phone'];
   const page = await browser.newPage({ ...CONTEXT_OPTIONS, baseURL, viewport });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  const pathPrefix = path.join(options.outputDirectory, `${scene.name}.${viewportName}`);
+  const pathPrefix = path.join(options.outputDirectory, scene.name);
   try {
     await openScene(page, scene);
     if (options['text-scale']) await scaleText(page, options['text-scale']);
     // A pointer left over a control would draw its hover state, which phones do not have.
     await page.mouse.move(0, 0);
-    for (const theme of options.theme) {
-      await page.emulateMedia({ colorScheme: theme });
-      await waitUntilStable(page);
-      await page.screenshot({ path: `${pathPrefix}.${theme}.png` });
-      console.log(`${pathPrefix}.${theme}.png`);
-    }
+    await captureVariants(page, pathPrefix, options);
   } catch (error) {
     process.exitCode = 1;
-    console.error(`Scene ${scene.name} failed at viewport ${viewportName}: ${error}`);
+    console.error(`Scene ${scene.name} failed: ${error}`);
     await page.screenshot({ path: `${pathPrefix}.failed.png` });
   } finally {
     await page.close();
@@ -87,11 +96,12 @@ async function captureScreenshots(): Promise<void> {
 
   const server = await startPreviewServer();
   const browser = await chromium.launch(getLaunchOptions());
-  for (const scene of scenes) {
-    for (const viewportName of options.viewport) {
-      await captureScene(browser, server.url, scene, viewportName, options);
-    }
-  }
+  // The workers share one iterator, so each scene is captured once.
+  const sceneQueue = scenes.values();
+  const runWorker = async (): Promise<void> => {
+    for (const scene of sceneQueue) await captureScene(browser, server.url, scene, options);
+  };
+  await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
   await browser.close();
   server.stop();
 }
