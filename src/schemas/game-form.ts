@@ -2,17 +2,10 @@ import * as z from 'zod';
 
 import { STORAGE_DIRECTORIES } from '@/platform/file-storage';
 
-import { createTextInputSchema, idSchema } from './fields';
+import { createCountInputSchema, createTextInputSchema, idSchema } from './fields';
 import { collectionStatusSchema, resultModeSchema, type Game } from './game';
 import { LIMITS } from './limits';
 import type { Setting } from './setting';
-
-function createCountInputSchema(maximum: number): z.ZodType<number, string> {
-  const message = `Enter a whole number from 1 to ${maximum.toLocaleString('en-US')}.`;
-  return z.coerce
-    .number<string>(message)
-    .refine((count) => Number.isInteger(count) && count >= 1 && count <= maximum, message);
-}
 
 /** In `photos` if it is the game's saved photo, and in `temporary` if it was just picked. */
 const photoLocationSchema = z.object({ directory: z.enum(STORAGE_DIRECTORIES), name: z.string() });

@@ -26,6 +26,9 @@ test.each([
   ['typicalMinutes', '1441'],
   ['typicalMinutes', '1.5'],
   ['typicalMinutes', '30-45'],
+  ['typicalMinutes', '1.000'],
+  ['typicalMinutes', '1e2'],
+  ['maxPlayers', '0x10'],
   ['notes', 'n'.repeat(2001)],
 ])('refuses an invalid %s (case %#)', (fieldName, value) => {
   expect(getInvalidFields({ [fieldName]: value })).toEqual([fieldName]);
