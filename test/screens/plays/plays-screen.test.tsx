@@ -45,3 +45,12 @@ test('the player filter narrows the list', async () => {
   await waitFor(() => expect(screen.queryByText('Root')).toBeNull());
   expect(screen.getByText('Azul')).toBeOnTheScreen();
 });
+
+test('the game filter narrows the list', async () => {
+  await renderTwoPlays();
+  await pressControl('Game');
+  await pressControl(/^Azul,/);
+  await screen.findByRole('button', { name: 'Remove filter: Azul' });
+  await waitFor(() => expect(screen.queryByText('Root')).toBeNull());
+  expect(screen.getByText('January 2027')).toBeOnTheScreen();
+});
