@@ -4,13 +4,15 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useServiceContext } from '@/contexts/ledger-context';
 import type { GameListItem, GamePage, GameQuery } from '@/schemas/catalog';
-import { listGames } from '@/services/games/game-queries';
+import { countGames, listGames } from '@/services/games/game-queries';
 
 import { queryKeys } from './query-keys';
+import { useLedgerQuery } from './use-ledger-query';
 
 interface GameList {
   query: UseInfiniteQueryResult<GameListItem[]>;
@@ -39,4 +41,8 @@ export function useGameList(gameQuery: GameQuery): GameList {
   }
 
   return { query, loadNextPage };
+}
+
+export function useGameCount(isEnabled = true): UseQueryResult<number> {
+  return useLedgerQuery(['gameCount'], countGames, { isEnabled });
 }

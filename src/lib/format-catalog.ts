@@ -1,7 +1,7 @@
 import type { CatalogSort, GameListItem, PlayActivity } from '@/schemas/catalog';
 
 import { formatDaysAgo } from './format-dates';
-import { formatCount, formatPlayerRange, joinDetails } from './format-values';
+import { describePlayerRange, formatCount, joinDetails } from './format-values';
 import { COLLECTION_STATUS_LABELS } from './labels';
 import { truncateText } from './text';
 
@@ -29,7 +29,7 @@ export function formatLastPlayed(lastPlayedOn: string | null, now: Date): string
 export function formatGameLabel(game: GameListItem, now: Date): string {
   return [
     game.name,
-    `${formatPlayerRange(game)} ${game.maxPlayers === 1 ? 'player' : 'players'}`,
+    describePlayerRange(game),
     formatCount(game.typicalMinutes, 'minute'),
     COLLECTION_STATUS_LABELS[game.collectionStatus],
     formatActivity(game, now),

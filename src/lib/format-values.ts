@@ -23,10 +23,19 @@ export function formatPercentage(dividend: number, divisor: number): string {
   return divisor === 0 ? '—' : `${Math.round((dividend / divisor) * 100)}%`;
 }
 
+interface PlayerRange {
+  minPlayers: number;
+  maxPlayers: number;
+}
+
 /** "2–4", or "2" if both bounds are equal. */
-export function formatPlayerRange(range: { minPlayers: number; maxPlayers: number }): string {
-  const { minPlayers, maxPlayers } = range;
+export function formatPlayerRange({ minPlayers, maxPlayers }: PlayerRange): string {
   return minPlayers === maxPlayers ? String(minPlayers) : `${minPlayers}–${maxPlayers}`;
+}
+
+/** "2–4 players" or "1 player". */
+export function describePlayerRange(range: PlayerRange): string {
+  return `${formatPlayerRange(range)} ${range.maxPlayers === 1 ? 'player' : 'players'}`;
 }
 
 /** "Ann", "Ann and Bo" or "Ann, Bo and Jo". */

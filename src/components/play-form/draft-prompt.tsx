@@ -7,7 +7,7 @@ import { ScreenScrollView } from '@/components/ui/screen';
 import { useDateOptions } from '@/hooks/use-date-options';
 import { useDiscardDraft } from '@/hooks/use-play-draft';
 import { formatPlayedAt } from '@/lib/format-dates';
-import { formatNameList, joinDetails } from '@/lib/format-values';
+import { describeDraft } from '@/lib/plays/form-values';
 import type { PlayFormValues } from '@/schemas/play-form';
 
 interface DraftPromptProps {
@@ -19,9 +19,7 @@ interface DraftPromptProps {
 export function DraftPrompt({ draft, onResume, onDiscarded }: DraftPromptProps): ReactElement {
   const dateOptions = useDateOptions();
   const { discardDraft } = useDiscardDraft(onDiscarded);
-  const nicknames = formatNameList(draft.players.map(({ nickname }) => nickname));
-  const message =
-    `${joinDetails(draft.game?.name, nicknames)}\n${formatPlayedAt(draft.playedAt, dateOptions)}`.trim();
+  const message = `${describeDraft(draft)}\n${formatPlayedAt(draft.playedAt, dateOptions)}`.trim();
   return (
     <ScreenScrollView>
       <EmptyState icon={NotebookPen} title="You have an unfinished play" message={message}>

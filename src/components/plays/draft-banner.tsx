@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useElapsedTime } from '@/hooks/use-elapsed-time';
 import { useDiscardDraft, usePlayDraft } from '@/hooks/use-play-draft';
-import { formatNameList, joinDetails } from '@/lib/format-values';
+import { describeDraft } from '@/lib/plays/form-values';
 import { STOPPED_TIMER } from '@/lib/plays/timer';
 
 export function DraftBanner(): ReactElement | null {
@@ -24,10 +24,7 @@ export function DraftBanner(): ReactElement | null {
       tone="warning"
       icon={isRunning ? Timer : NotebookPen}
       title={isRunning ? `Timer running · ${elapsedTime}` : 'Unfinished play'}
-      message={joinDetails(
-        draft.game?.name,
-        formatNameList(draft.players.map(({ nickname }) => nickname)),
-      )}
+      message={describeDraft(draft)}
     >
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button

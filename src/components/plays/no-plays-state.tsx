@@ -7,14 +7,13 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenScrollView } from '@/components/ui/screen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLedgerQuery } from '@/hooks/use-ledger-query';
-import { countGames } from '@/services/games/game-queries';
+import { useGameCount } from '@/hooks/use-game-list';
 
 import { DraftBanner } from './draft-banner';
 
 export function NoPlaysState(): ReactElement {
   const navigation = useAppNavigation();
-  const { data: gameCount } = useLedgerQuery(['gameCount'], countGames);
+  const { data: gameCount } = useGameCount();
   return (
     <ScreenScrollView className="justify-center">
       <DraftBanner />

@@ -2,7 +2,7 @@ import type { Game } from '@/schemas/game';
 import type { PlayInput, PlaySnapshot } from '@/schemas/play';
 import type { FormPlayer, PlayFormValues } from '@/schemas/play-form';
 
-import { formatCount, formatPlayerRange } from '../format-values';
+import { formatCount, formatNameList, formatPlayerRange, joinDetails } from '../format-values';
 import { toZonedTimestamp } from '../timestamps';
 import { computeWinnerIds, getFormScore } from './form-winners';
 import { STOPPED_TIMER } from './timer';
@@ -81,6 +81,11 @@ export function toPlayInput(values: PlayFormValues): PlayInput {
       isWinner: winnerIds.includes(id),
     })),
   };
+}
+
+/** "Azul · Ann and Bo". It is empty without a game and players. */
+export function describeDraft({ game, players }: PlayFormValues): string {
+  return joinDetails(game?.name, formatNameList(players.map(({ nickname }) => nickname)));
 }
 
 export function getPlayerRangeWarning({

@@ -24,14 +24,17 @@ export function rankParticipants({ resultMode, participants }: PlaySnapshot): Ra
     .sort((first, second) => first.rank - second.rank || first.seat - second.seat);
 }
 
+export function formatNicknames(participants: Participant[]): string {
+  return formatNameList(participants.map(({ nicknameAtPlay }) => nicknameAtPlay));
+}
+
 /** "Bo and Zoe · 71", "Team won" or "No winner". */
 export function formatResult({ coopOutcome, participants }: PlaySnapshot): string {
   if (coopOutcome) return COOP_OUTCOME_LABELS[coopOutcome];
   const winners = participants.filter(({ isWinner }) => isWinner);
   const score = winners[0]?.score;
   if (score === undefined) return 'No winner';
-  const names = formatNameList(winners.map(({ nicknameAtPlay }) => nicknameAtPlay));
-  return joinDetails(names, score !== null && formatNumber(score));
+  return joinDetails(formatNicknames(winners), score !== null && formatNumber(score));
 }
 
 /** "7 ahead of Bo" in a score mode, otherwise who played. */
@@ -40,7 +43,7 @@ export function formatResultDetail(snapshot: PlaySnapshot): string {
   const runnerUp = ranking.find(({ isWinner }) => !isWinner);
   if (!isScoreMode(snapshot.resultMode) || !runnerUp) {
     if (ranking.length === 1) return 'Solo play';
-    return formatNameList(snapshot.participants.map(({ nicknameAtPlay }) => nicknameAtPlay));
+    return formatNicknames(snapshot.participants);
   }
   const margin = roundScore(Math.abs((ranking[0]?.score ?? 0) - (runnerUp.score ?? 0)));
   return margin === 0

@@ -1,12 +1,9 @@
 import type { Participant, PlaySnapshot } from '@/schemas/play';
 
 import { formatPlayedAt, type DateOptions } from '../format-dates';
-import { formatDuration, formatNameList, formatNumber } from '../format-values';
+import { formatDuration, formatNumber } from '../format-values';
 import { COOP_OUTCOME_LABELS, RESULT_MODE_LABELS } from '../labels';
-
-function listNicknames(participants: Participant[]): string {
-  return formatNameList(participants.map(({ nicknameAtPlay }) => nicknameAtPlay));
-}
+import { formatNicknames } from './play-result';
 
 function formatFields(snapshot: PlaySnapshot, options: DateOptions): Record<string, string> {
   const { coopOutcome, durationMinutes, participants } = snapshot;
@@ -18,7 +15,7 @@ function formatFields(snapshot: PlaySnapshot, options: DateOptions): Record<stri
     Location: snapshot.location || 'none',
     Winner: coopOutcome
       ? COOP_OUTCOME_LABELS[coopOutcome]
-      : listNicknames(participants.filter(({ isWinner }) => isWinner)) || 'nobody',
+      : formatNicknames(participants.filter(({ isWinner }) => isWinner)) || 'nobody',
   };
 }
 
@@ -29,8 +26,8 @@ function describeParticipantChanges(previous: Participant[], next: Participant[]
   const removed = previous.filter((participant) => !findIn(next, participant));
 
   const changes: string[] = [];
-  if (added.length > 0) changes.push(`Added ${listNicknames(added)}`);
-  if (removed.length > 0) changes.push(`Removed ${listNicknames(removed)}`);
+  if (added.length > 0) changes.push(`Added ${formatNicknames(added)}`);
+  if (removed.length > 0) changes.push(`Removed ${formatNicknames(removed)}`);
   const isReordered = next.some(({ playerId }, index) => playerId !== previous[index]?.playerId);
   if (changes.length === 0 && isReordered) changes.push('Seat order changed');
 

@@ -14,10 +14,9 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLedgerQuery } from '@/hooks/use-ledger-query';
+import { useGameCount } from '@/hooks/use-game-list';
 import { useSetting } from '@/hooks/use-setting';
 import { GAME_LAYOUT_SETTING, GAME_SORT_SETTING } from '@/schemas/catalog';
-import { countGames } from '@/services/games/game-queries';
 
 const SKELETON_HEIGHTS = [48, 36, ...Array(5).fill(GAME_ROW_HEIGHT)];
 
@@ -49,9 +48,7 @@ function EmptyCatalog(): ReactElement {
 export function GamesScreen(): ReactElement {
   const sort = useSetting(GAME_SORT_SETTING);
   const layout = useSetting(GAME_LAYOUT_SETTING);
-  const countQuery = useLedgerQuery(['gameCount'], countGames, {
-    isEnabled: sort.isLoaded && layout.isLoaded,
-  });
+  const countQuery = useGameCount(sort.isLoaded && layout.isLoaded);
   const hasGames = Boolean(countQuery.data);
   const isGrid = layout.value === 'grid';
   const layoutButton = (

@@ -2,6 +2,7 @@ import { AppError } from '@/lib/errors';
 import type { FileLocation } from '@/platform/file-storage';
 import { selectPhotoPaths } from '@/repositories/game-catalog';
 
+import { runCleanup } from '../file-cleanup';
 import type { ServiceContext } from '../service-context';
 import { assertPhotosWithinLimit } from './photo-limit';
 
@@ -41,7 +42,7 @@ export async function writeWithPhoto<Result>(
   try {
     return await writeGame(destination.name);
   } catch (error) {
-    await context.files.moveFile(destination, photo).catch(() => {});
+    await runCleanup(() => context.files.moveFile(destination, photo));
     throw error;
   }
 }
@@ -52,12 +53,10 @@ export async function deletePhotoIfUnreferenced(
   photoPath: string | null,
 ): Promise<void> {
   if (photoPath === null) return;
-  try {
+  await runCleanup(async () => {
     // Games from a backup file can share one photo.
     const referencedPaths = new Set((await selectPhotoPaths(database)).values());
     if (referencedPaths.has(photoPath)) return;
     await files.deleteFile({ directory: 'photos', name: photoPath });
-  } catch {
-    // The next restore deletes all unreferenced photos.
-  }
+  });
 }
