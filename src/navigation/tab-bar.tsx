@@ -6,7 +6,7 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { SlidingPill } from '@/components/ui/sliding-pill';
@@ -21,6 +21,12 @@ const TAB_ICONS: Record<string, LucideIcon> = {
   More: Ellipsis,
 };
 
+// iOS has no trait for `tab` or `tablist`. VoiceOver announces the children of a `tabbar` as tabs.
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   function selectTab(route: { key: string; name: string }): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -33,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       className="border-t border-border bg-card pt-2"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
-      <View role="tablist" className="w-full max-w-[560px] flex-row self-center">
+      <View {...TAB_LIST_PROPS} className="w-full max-w-[560px] flex-row self-center">
         <SlidingPill selectedIndex={state.index} slotCount={state.routes.length}>
           <View className="h-[30px] w-14 self-center rounded-full bg-primary-tint" />
         </SlidingPill>

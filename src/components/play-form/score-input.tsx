@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/contexts/theme-context';
@@ -36,6 +37,12 @@ export function ScoreInput({ playerId, nickname, isEdited }: ScoreInputProps): R
     else inputRef.current?.blur();
   }, [isEdited]);
 
+  function openKeypad(): void {
+    // Android keeps the previous field's system keyboard open, where it would cover the keypad.
+    if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
+    editScore(playerId);
+  }
+
   const score = parseScore(text);
   const isSum = /\d[.,]?\s*[+-]/.test(text);
   const total = isSum && score.status === 'valid' ? score.value : null;
@@ -50,9 +57,11 @@ export function ScoreInput({ playerId, nickname, isEdited }: ScoreInputProps): R
         aria-label={`Score for ${nickname}`}
         value={shownText}
         onChangeText={(newText) => setField(form, name, newText)}
-        onFocus={() => editScore(playerId)}
+        onFocus={openKeypad}
         // Any inputMode would override this and open the system keyboard.
         showSoftInputOnFocus={false}
+        // An iPad's shortcut bar would cover the keypad's last row.
+        disableKeyboardShortcuts
         // The keypad always types at the end.
         caretHidden
         autoCorrect={false}

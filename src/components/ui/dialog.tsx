@@ -26,6 +26,8 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
           justifyContent: 'center',
           paddingTop: insets.top,
           paddingHorizontal: 20,
+          // The bottom padding belongs to the keyboard.
+          marginBottom: insets.bottom,
         }}
       >
         <View className="my-4 w-full max-w-[400px] shrink overflow-hidden rounded-3xl bg-card">

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Pressable } from 'react-native';
+import { Keyboard, Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { ThemeVariables } from '@/contexts/theme-context';
 
@@ -14,6 +15,13 @@ interface ModalLayerProps extends PropsWithChildren {
  * readers. iOS presents one modal at a time, so do not open a native picker while it closes.
  */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
+  // A tap outside a field is meant to hide the keyboard, and closing would discard the typed text.
+  function handleScrimPress(): void {
+    // On Android, KeyboardController.dismiss does not know the inputs of a modal's window.
+    if (KeyboardController.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       aria-label={label}
@@ -23,13 +31,19 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView
+        // A flattened view has no native view to receive VoiceOver's escape gesture.
+        collapsable={false}
+        style={{ flex: 1 }}
+        onAccessibilityEscape={onClose}
+      >
         <ThemeVariables>
           <Pressable
+            testID="scrim"
             aria-hidden
             tabIndex={-1}
             className="absolute inset-0 bg-scrim"
-            onPress={onClose}
+            onPress={handleScrimPress}
           />
           {children}
         </ThemeVariables>
