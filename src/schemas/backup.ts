@@ -81,6 +81,13 @@ export const EXTERNAL_BACKUP_SETTING: Setting<ExternalBackup | null> = {
   defaultValue: null,
 };
 
+/** The time of the last replace or undo. A backup that is not newer may hold another ledger. */
+export const LEDGER_REPLACEMENT_SETTING: Setting<string | null> = {
+  key: 'ledgerReplacedAt',
+  schema: utcTimestampSchema.nullable(),
+  defaultValue: null,
+};
+
 /** The number of unsaved plays at which the backup reminder was last dismissed. */
 export const REMINDER_DISMISSAL_SETTING: Setting<number> = {
   key: 'backupReminderDismissal',

@@ -3,6 +3,7 @@ import type { ShareSheet } from '@/platform/share-sheet';
 import { countRecordedPlays } from '@/repositories/ledger';
 import {
   EXTERNAL_BACKUP_SETTING,
+  LEDGER_REPLACEMENT_SETTING,
   REMINDER_DISMISSAL_SETTING,
   type BackupHeader,
 } from '@/schemas/backup';
@@ -48,19 +49,34 @@ export async function dismissBackupReminder(context: ServiceContext): Promise<vo
   await saveSetting(context, REMINDER_DISMISSAL_SETTING, unsavedPlayCount);
 }
 
+/** No earlier backup is known to hold the plays of a replaced ledger, so all count as unsaved. */
+export async function resetBackupStatus(context: ServiceContext): Promise<void> {
+  await saveSetting(context, LEDGER_REPLACEMENT_SETTING, context.getCurrentTime().toISOString());
+  await saveSetting(context, EXTERNAL_BACKUP_SETTING, null);
+  await saveSetting(context, REMINDER_DISMISSAL_SETTING, 0);
+}
+
+/** A `timestamp` in the future came from a wrong clock, and must not block later backups. */
+function isPast(context: ServiceContext, timestamp: string): boolean {
+  return timestamp <= context.getCurrentTime().toISOString();
+}
+
 /** Notes that the backup with `header` has left the app, unless a newer one already has. */
 export async function recordExternalBackup(
   context: ServiceContext,
   { createdAt, counts }: BackupHeader,
 ): Promise<void> {
-  const previousBackup = await getSetting(context, EXTERNAL_BACKUP_SETTING);
-  // A previous time in the future came from a wrong clock, and must not block later backups.
-  const now = context.getCurrentTime().toISOString();
-  if (previousBackup && createdAt < previousBackup.createdAt && previousBackup.createdAt <= now) {
-    return;
-  }
+  const previousTime = (await getSetting(context, EXTERNAL_BACKUP_SETTING))?.createdAt;
+  if (previousTime && createdAt < previousTime && isPast(context, previousTime)) return;
   await saveSetting(context, EXTERNAL_BACKUP_SETTING, { createdAt, playCount: counts.plays });
   await saveSetting(context, REMINDER_DISMISSAL_SETTING, 0);
+}
+
+/** Like `recordExternalBackup`, but ignores a backup from before the ledger was replaced. */
+async function recordStoredBackup(context: ServiceContext, header: BackupHeader): Promise<void> {
+  const replacedAt = await getSetting(context, LEDGER_REPLACEMENT_SETTING);
+  if (replacedAt && header.createdAt <= replacedAt && isPast(context, replacedAt)) return;
+  await recordExternalBackup(context, header);
 }
 
 /** The share sheet does not report cancellation, so opening it counts as sharing. */
@@ -70,7 +86,7 @@ export async function shareBackup(
   { location, header }: BackupFile,
 ): Promise<void> {
   await shareSheet.shareFile(location, 'application/json');
-  if (header) await recordExternalBackup(context, header);
+  if (header) await recordStoredBackup(context, header);
 }
 
 export async function saveBackupToDirectory(
@@ -79,6 +95,6 @@ export async function saveBackupToDirectory(
   { location, header }: BackupFile,
 ): Promise<'saved' | 'cancelled'> {
   const outcome = await saveToDirectory(location);
-  if (outcome === 'saved' && header) await recordExternalBackup(context, header);
+  if (outcome === 'saved' && header) await recordStoredBackup(context, header);
   return outcome;
 }

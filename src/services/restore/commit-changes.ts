@@ -7,6 +7,7 @@ import { appendRevisions } from '@/repositories/revision-writes';
 import { LAST_RESTORE_SETTING, type LedgerCounts } from '@/schemas/backup';
 import type { LedgerRecords } from '@/schemas/ledger';
 
+import { resetBackupStatus } from '../backups/external-backups';
 import type { PhotoFile } from '../backups/serialize-payload';
 import type { Operation } from '../operation';
 import { saveSetting } from '../settings';
@@ -28,7 +29,11 @@ export async function commitChanges(
   const histories = groupByKey(changes.revisions, ({ playId }) => playId);
 
   return operation.database.transaction().execute(async (transaction) => {
-    if (replacesLedger) await deleteAllRecords(transaction);
+    const transactionContext = { ...operation, database: transaction };
+    if (replacesLedger) {
+      await deleteAllRecords(transaction);
+      await resetBackupStatus(transactionContext);
+    }
     await upsertGames(transaction, games);
     // Uniqueness is checked row by row, so players who swap nicknames are first made inactive.
     const inactivePlayers = changes.players.map((player) => ({ ...player, active: false }));
@@ -38,7 +43,7 @@ export async function commitChanges(
       const revisions = plays.flatMap(({ id }) => histories.get(id) ?? []);
       return appendRevisions(transaction, plays, revisions);
     });
-    await saveSetting({ ...operation, database: transaction }, LAST_RESTORE_SETTING, restoreId);
+    await saveSetting(transactionContext, LAST_RESTORE_SETTING, restoreId);
     return selectLedgerCounts(transaction);
   });
 }
