@@ -49,7 +49,8 @@ export function BackupActions({ backup, disabled }: BackupActionsProps): ReactEl
 
   const buttonProps: Partial<ButtonProps> = {
     size: 'compact',
-    className: 'min-w-[48%] grow px-2',
+    // Two to a line. Yoga wraps by a percentage that includes the row's padding, so 48% is too wide.
+    className: 'min-w-[40%] grow px-2',
     disabled: disabled || sharing.isPending || saving.isPending || deletion.isPending,
   };
   return (
