@@ -1,11 +1,6 @@
 import { getPlayMonth } from '@/lib/plays/month-groups';
-import {
-  selectMonthTotals,
-  selectPlayPage,
-  type MonthTotal,
-  type PlayCursor,
-  type PlayPage,
-} from '@/repositories/play-pages';
+import { selectMonthTotals, type MonthTotal } from '@/repositories/month-totals';
+import { selectPlayPage, type PlayCursor, type PlayPage } from '@/repositories/play-pages';
 import type { ListedPlay } from '@/schemas/play';
 import type { PlayFilter } from '@/schemas/play-filter';
 

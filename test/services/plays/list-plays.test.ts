@@ -42,6 +42,29 @@ test('a player filter includes a voided play only on request', async () => {
   expect(await listPlayIds(context, { playerId: ann.id, includesVoided: true })).toEqual([playId]);
 });
 
+test('a player filter with voided plays pages through both kinds in order', async () => {
+  const { context, game, ann, bo } = await createLedger();
+  const expectedIds = [];
+  for (let index = 0; index < PLAY_PAGE_SIZE * 3; index += 1) {
+    const player = index % 4 === 0 ? bo : ann;
+    const { playId } = await insertPlay(context, game, [player]);
+    if (index % 3 === 0) await voidPlay(context, playId, 'duplicate');
+    if (player === ann) expectedIds.unshift(playId);
+  }
+  const filter = { playerId: ann.id, includesVoided: true };
+  expect(await listPlayIds(context, filter)).toEqual(expectedIds);
+});
+
+test('a player’s month totals include the first and last minute in any zone', async () => {
+  const { context, game, ann, bo } = await createLedger();
+  for (const playedAt of ['2026-12-01T00:00:00+14:00', '2026-12-31T23:59:00-12:00']) {
+    await insertPlay(context, game, [ann], { playedAt, durationMinutes: 30 });
+    await insertPlay(context, game, [bo], { playedAt });
+  }
+  const { monthTotals } = await getPlayPage(context, { playerId: ann.id });
+  expect(monthTotals).toEqual([{ month: '2026-12', playCount: 2, totalMinutes: 60 }]);
+});
+
 test.each([
   ['flugel', 2],
   ['%', 1],

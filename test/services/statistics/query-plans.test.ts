@@ -1,3 +1,4 @@
+import { getPlayPage } from '@/services/plays/list-plays';
 import { getDailyPlayCounts } from '@/services/statistics/get-daily-play-counts';
 import { getGameStatistics } from '@/services/statistics/get-game-statistics';
 import { getPlayerStatistics } from '@/services/statistics/get-player-statistics';
@@ -14,6 +15,8 @@ test.each([
   ['player statistics', (context, _, player) => getPlayerStatistics(context, player.id)],
   ['daily play counts', (context) => getDailyPlayCounts(context, '2027-01-01', '2027-01-31')],
   ['Tonight', (context) => findTonightGames(context, { playerCount: 2, availableMinutes: 60 })],
+  ['the plays of a player', (context, _, player) => getPlayPage(context, { playerId: player.id })],
+  ['the plays of a game', (context, game) => getPlayPage(context, { gameId: game.id })],
 ])('no query of %s scans all plays', async (_, runQueries) => {
   const context = await createTestContext();
   const game = await insertGame(context);
