@@ -14,6 +14,8 @@ interface SettingState<Value> {
   isLoaded: boolean;
   /** Shows the value at once and stores it in the background. */
   setValue: (value: Value) => void;
+  /** Like `setValue`, with a value that is computed from the current one. */
+  updateValue: (getNewValue: (value: Value) => Value) => void;
 }
 
 export function useSetting<Value>(setting: Setting<Value>): SettingState<Value> {
@@ -33,5 +35,13 @@ export function useSetting<Value>(setting: Setting<Value>): SettingState<Value> 
     [context, queryClient, setting, showError],
   );
 
-  return { value: data, isLoaded: !isPending, setValue };
+  const updateValue = useCallback(
+    (getNewValue: (value: Value) => Value) => {
+      const currentValue = queryClient.getQueryData<Value>(queryKeys.setting(setting.key));
+      setValue(getNewValue(currentValue ?? setting.defaultValue));
+    },
+    [queryClient, setting, setValue],
+  );
+
+  return { value: data, isLoaded: !isPending, setValue, updateValue };
 }

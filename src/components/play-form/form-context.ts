@@ -4,12 +4,14 @@ import { createRequiredContext } from '@/contexts/create-required-context';
 import type { PlayFormValues } from '@/schemas/play-form';
 import type { PlaySuggestions } from '@/services/plays/get-play-suggestions';
 
+import type { EditedPlayerStore } from './edited-player';
 import type { FieldScroller } from './use-field-scroller';
 
 export interface PlayFormContextValue {
   form: UseFormReturn<PlayFormValues>;
   suggestions: PlaySuggestions;
   scroller: FieldScroller;
+  editedPlayer: EditedPlayerStore;
   /** Opens the keypad for a player's score, or closes it for null. */
   editScore: (playerId: string | null) => void;
 }

@@ -7,14 +7,27 @@ import { toSearchKey } from '@/lib/text';
 import { setField } from './form-actions';
 import { usePlayForm } from './form-context';
 
-/** Past locations, narrowed by what has been typed unless that is itself one of them. */
+interface LocationMatches {
+  locations: string[];
+  selectedLocation: string | null;
+}
+
+/** Narrows `pastLocations` by what has been typed, unless that is itself one of them. */
+function matchLocations(pastLocations: string[], typedLocation: string): LocationMatches {
+  if (pastLocations.includes(typedLocation))
+    return { locations: pastLocations, selectedLocation: typedLocation };
+  const searchKey = toSearchKey(typedLocation);
+  const locations = pastLocations.filter((location) => toSearchKey(location).includes(searchKey));
+  return { locations, selectedLocation: null };
+}
+
 export function LocationChips(): ReactElement | null {
   const { form, suggestions } = usePlayForm();
-  const typedLocation = useWatch({ control: form.control, name: 'location' });
-  const searchKey = suggestions.locations.includes(typedLocation) ? '' : toSearchKey(typedLocation);
-  const locations = suggestions.locations.filter((location) =>
-    toSearchKey(location).includes(searchKey),
-  );
+  const { locations, selectedLocation } = useWatch({
+    control: form.control,
+    name: 'location',
+    compute: (typedLocation) => matchLocations(suggestions.locations, typedLocation),
+  });
   if (locations.length === 0) return null;
 
   return (
@@ -24,8 +37,8 @@ export function LocationChips(): ReactElement | null {
           key={location}
           role="checkbox"
           label={location}
-          isSelected={location === typedLocation}
-          onPress={() => setField(form, 'location', location === typedLocation ? '' : location)}
+          isSelected={location === selectedLocation}
+          onPress={() => setField(form, 'location', location === selectedLocation ? '' : location)}
         />
       ))}
     </ChipScroller>

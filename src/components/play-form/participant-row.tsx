@@ -21,8 +21,8 @@ import { usePlayForm } from './form-context';
 import { ScoreInput, type ScoreInputProps } from './score-input';
 
 export const ParticipantRow = memo(function ParticipantRow(props: ScoreInputProps): ReactElement {
-  const { playerId, nickname, isEdited } = props;
-  const { form, scroller, editScore } = usePlayForm();
+  const { playerId, nickname } = props;
+  const { form, scroller, editedPlayer, editScore } = usePlayForm();
   const { errors } = useFormState({ control: form.control, name: `scoreTexts.${playerId}` });
   const { hasScore, isWinner, isToggleable } = useWatch({
     control: form.control,
@@ -35,7 +35,7 @@ export const ParticipantRow = memo(function ParticipantRow(props: ScoreInputProp
   const winnerColor = isWinner ? 'winner' : 'muted';
 
   function removePlayer(): void {
-    if (isEdited) editScore(null);
+    if (editedPlayer.getId() === playerId) editScore(null);
     togglePlayer(form, { id: playerId, nickname });
   }
 

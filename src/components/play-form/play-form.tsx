@@ -16,6 +16,7 @@ import type { PlayFormValues } from '@/schemas/play-form';
 import type { PlaySuggestions } from '@/services/plays/get-play-suggestions';
 
 import { DetailFields } from './detail-fields';
+import { createEditedPlayerStore, useEditedPlayerMatch } from './edited-player';
 import { findUnscoredPlayerId, pauseFormTimer } from './form-actions';
 import { PlayFormContext } from './form-context';
 import { GameField } from './game-field';
@@ -63,20 +64,21 @@ export function PlayForm({
   const isLandscape = width > height;
   const insets = useSafeAreaInsets();
   const scroller = useFieldScroller();
-  const [editedPlayerId, setEditedPlayerId] = useState(() =>
-    findUnscoredPlayerId(form.getValues()),
+  const [editedPlayer] = useState(() =>
+    createEditedPlayerStore(findUnscoredPlayerId(form.getValues())),
   );
+  const isKeypadOpen = useEditedPlayerMatch(editedPlayer, (playerId) => playerId !== null);
 
   const editScore = useCallback(
     (playerId: string | null) => {
-      setEditedPlayerId(playerId);
+      editedPlayer.setId(playerId);
       scroller.followField(playerId && `scoreTexts.${playerId}`);
     },
-    [scroller],
+    [editedPlayer, scroller],
   );
   const context = useMemo(
-    () => ({ form, suggestions, scroller, editScore }),
-    [form, suggestions, scroller, editScore],
+    () => ({ form, suggestions, scroller, editedPlayer, editScore }),
+    [form, suggestions, scroller, editedPlayer, editScore],
   );
 
   function showFirstError(errors: FieldErrors<PlayFormValues>): void {
@@ -105,7 +107,7 @@ export function PlayForm({
     void form.handleSubmit(saveValidValues, showFirstError)();
   }
 
-  const isKeypadBesideForm = isLandscape && editedPlayerId !== null;
+  const isKeypadBesideForm = isLandscape && isKeypadOpen;
   const isSaving = saveMutation.isPending || saveMutation.isSuccess;
   return (
     <PlayFormContext value={context}>
@@ -127,15 +129,13 @@ export function PlayForm({
           <View ref={scroller.setContentView} collapsable={false} className="gap-3">
             {notice ? <Banner tone="warning" title={notice} /> : null}
             <GameField />
-            <PlayersField editedPlayerId={editedPlayerId} />
+            <PlayersField />
             <OutcomeField />
             <DetailFields isCorrection={originalValues !== undefined} />
             {children}
           </View>
         </ScreenScrollView>
-        {editedPlayerId !== null && (
-          <ScoreKeypad playerId={editedPlayerId} isBesideForm={isLandscape} />
-        )}
+        {isKeypadOpen && <ScoreKeypad isBesideForm={isLandscape} />}
       </View>
     </PlayFormContext>
   );

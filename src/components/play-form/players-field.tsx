@@ -14,7 +14,7 @@ import { usePlayForm } from './form-context';
 import { ParticipantRow } from './participant-row';
 import { PlayerSuggestions } from './player-suggestions';
 
-export function PlayersField({ editedPlayerId }: { editedPlayerId: string | null }): ReactElement {
+export function PlayersField(): ReactElement {
   const { control } = usePlayForm().form;
   const [game, players] = useWatch({ control, name: ['game', 'players'] });
   const isTied = useWatch({
@@ -37,12 +37,7 @@ export function PlayersField({ editedPlayerId }: { editedPlayerId: string | null
         {players.length > 0 && (
           <RowGroup>
             {players.map(({ id, nickname }) => (
-              <ParticipantRow
-                key={id}
-                playerId={id}
-                nickname={nickname}
-                isEdited={id === editedPlayerId}
-              />
+              <ParticipantRow key={id} playerId={id} nickname={nickname} />
             ))}
           </RowGroup>
         )}

@@ -9,6 +9,7 @@ import { useTheme } from '@/contexts/theme-context';
 import { formatNumber } from '@/lib/format-values';
 import { parseScore } from '@/lib/score';
 
+import { useEditedPlayerMatch } from './edited-player';
 import { setField } from './form-actions';
 import { usePlayForm } from './form-context';
 
@@ -20,12 +21,12 @@ const MAX_WIDTH_FRACTION = 0.42;
 export interface ScoreInputProps {
   playerId: string;
   nickname: string;
-  isEdited: boolean;
 }
 
 /** A real text input, so hardware keyboards and pasting work, with the keypad as its keyboard. */
-export function ScoreInput({ playerId, nickname, isEdited }: ScoreInputProps): ReactElement {
-  const { form, editScore } = usePlayForm();
+export function ScoreInput({ playerId, nickname }: ScoreInputProps): ReactElement {
+  const { form, editedPlayer, editScore } = usePlayForm();
+  const isEdited = useEditedPlayerMatch(editedPlayer, (editedId) => editedId === playerId);
   const { colors } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);

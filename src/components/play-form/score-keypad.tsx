@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 
+import { useEditedPlayerMatch } from './edited-player';
 import { setField } from './form-actions';
 import { usePlayForm } from './form-context';
 
@@ -43,19 +44,25 @@ function Key({ content, kind = 'operator', ...props }: KeyProps): ReactElement {
   );
 }
 
-/** The iOS number pad has neither a minus key nor a Next key. */
-export function ScoreKeypad({
-  playerId,
-  isBesideForm,
-}: {
-  playerId: string;
-  isBesideForm: boolean;
-}): ReactElement {
-  const { form, editScore } = usePlayForm();
-  const insets = useSafeAreaInsets();
+function NextKey(): ReactElement {
+  const { form, editedPlayer, editScore } = usePlayForm();
   const players = useWatch({ control: form.control, name: 'players' });
-  const nextPlayer = players[players.findIndex(({ id }) => id === playerId) + 1];
-  const name = `scoreTexts.${playerId}` as const;
+  const getNextId = (playerId: string | null): string | null =>
+    players[players.findIndex(({ id }) => id === playerId) + 1]?.id ?? null;
+  const hasNextPlayer = useEditedPlayerMatch(editedPlayer, (id) => getNextId(id) !== null);
+  return (
+    <Key
+      kind="primary"
+      content={hasNextPlayer ? 'Next' : 'Done'}
+      onPress={() => editScore(getNextId(editedPlayer.getId()))}
+    />
+  );
+}
+
+/** The iOS number pad has neither a minus key nor a Next key. */
+export function ScoreKeypad({ isBesideForm }: { isBesideForm: boolean }): ReactElement {
+  const { form, editedPlayer, editScore } = usePlayForm();
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -66,8 +73,14 @@ export function ScoreKeypad({
     return () => subscription.remove();
   }, [editScore]);
 
-  const getText = (): string => form.getValues(name) ?? '';
-  const appendText = (suffix: string): void => setField(form, name, getText() + suffix);
+  function updateText(getNewText: (text: string) => string): void {
+    const playerId = editedPlayer.getId();
+    if (playerId === null) return;
+    const name = `scoreTexts.${playerId}` as const;
+    setField(form, name, getNewText(form.getValues(name) ?? ''));
+  }
+
+  const appendText = (suffix: string): void => updateText((text) => text + suffix);
   const renderDigits = (digits: string): ReactElement[] =>
     Array.from(digits, (digit) => (
       <Key key={digit} kind="digit" content={digit} onPress={() => appendText(digit)} />
@@ -88,8 +101,8 @@ export function ScoreKeypad({
         <Key
           content={Delete}
           aria-label="Delete"
-          onPress={() => setField(form, name, getText().slice(0, -1))}
-          onLongPress={() => setField(form, name, '')}
+          onPress={() => updateText((text) => text.slice(0, -1))}
+          onLongPress={() => updateText(() => '')}
         />
       </View>
       <View className="flex-row gap-1.5">
@@ -104,11 +117,7 @@ export function ScoreKeypad({
         <Key content="." aria-label="Decimal point" onPress={() => appendText('.')} />
         {renderDigits('0')}
         <Key content={ChevronDown} aria-label="Hide keypad" onPress={() => editScore(null)} />
-        <Key
-          kind="primary"
-          content={nextPlayer ? 'Next' : 'Done'}
-          onPress={() => editScore(nextPlayer?.id ?? null)}
-        />
+        <NextKey />
       </View>
     </View>
   );

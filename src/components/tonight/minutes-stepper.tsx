@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { FieldMessage } from '@/components/ui/field-message';
@@ -24,10 +24,13 @@ const INPUT_STYLE: TextStyle = {
 
 interface MinutesStepperProps {
   minutes: number;
-  onChange: (minutes: number) => void;
+  onChange: (changes: { availableMinutes: number }) => void;
 }
 
-export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): ReactElement {
+export const MinutesStepper = memo(function MinutesStepper({
+  minutes,
+  onChange,
+}: MinutesStepperProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   // `minutes` follows a keypress one task later, so the input cannot show it directly.
   const [text, setText] = useState(String(minutes));
@@ -41,7 +44,7 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
   function changeText(newText: string): void {
     setText(newText);
     const newMinutes = parseMinutes(newText);
-    if (newMinutes !== null) onChange(newMinutes);
+    if (newMinutes !== null) onChange({ availableMinutes: newMinutes });
   }
 
   return (
@@ -55,7 +58,7 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
             incrementLabel="More time"
             canDecrement={minutes > MINUTES_STEP}
             canIncrement={minutes < LIMITS.minutes}
-            onStep={(direction) => onChange(stepMinutes(minutes, direction))}
+            onStep={(direction) => onChange({ availableMinutes: stepMinutes(minutes, direction) })}
           />
         }
       >
@@ -76,4 +79,4 @@ export function MinutesStepper({ minutes, onChange }: MinutesStepperProps): Reac
       <FieldMessage message={isInvalid ? ERROR_MESSAGE : undefined} />
     </View>
   );
-}
+});

@@ -20,7 +20,7 @@ export function OwnedGameList({ games, header }: OwnedGameListProps): ReactEleme
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<TonightGame>) => (
       <View className={clsx('grow pb-2', isWide && (index % 2 === 0 ? 'pr-1' : 'pl-1'))}>
-        <OwnedGameRow game={item} />
+        <OwnedGameRow {...item} />
       </View>
     ),
     [isWide],

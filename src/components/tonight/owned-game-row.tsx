@@ -16,11 +16,8 @@ import type { TonightGame } from '@/schemas/tonight';
 
 export const OWNED_GAME_ROW_HEIGHT = 78;
 
-export const OwnedGameRow = memo(function OwnedGameRow({
-  game,
-}: {
-  game: TonightGame;
-}): ReactElement {
+/** The game's fields are the props, so an equal game from another query does not render again. */
+export const OwnedGameRow = memo(function OwnedGameRow(game: TonightGame): ReactElement {
   const navigation = useAppNavigation();
   const { now } = useDateOptions();
   const lastPlayedText = formatLastPlayed(game.lastPlayedOn, now);

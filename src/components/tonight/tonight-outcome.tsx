@@ -1,6 +1,6 @@
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -17,7 +17,10 @@ interface TonightOutcomeProps {
 }
 
 /** The heading above the games that fit, or the explanation of why none does. */
-export function TonightOutcome({ result, onChangeCriteria }: TonightOutcomeProps): ReactElement {
+export const TonightOutcome = memo(function TonightOutcome({
+  result,
+  onChangeCriteria,
+}: TonightOutcomeProps): ReactElement {
   const navigation = useAppNavigation();
   const { criteria, games, nearestMatch } = result;
   const matchText =
@@ -43,4 +46,4 @@ export function TonightOutcome({ result, onChangeCriteria }: TonightOutcomeProps
       <Button label={actionLabel} onPress={() => onChangeCriteria(nearestMatch.criteria)} />
     </EmptyState>
   );
-}
+});
