@@ -6,7 +6,7 @@ import type { LedgerRecords } from '@/schemas/ledger';
 
 import { buildPlayRecords, type PlayHistory } from './build-history';
 import { buildSnapshot } from './build-snapshot';
-import { generateLedger, LARGE_LEDGER_SIZE } from './generate-ledger';
+import { generateLedger } from './generate-ledger';
 import { createRandom } from './random';
 
 /** Gives the first games and players ids that select distinct cover and avatar colours. */
@@ -64,9 +64,4 @@ export function createSampleLedger(now: Date): LedgerRecords {
     plays: [...plays, ...ledger.plays],
     revisions: [...revisions, ...ledger.revisions],
   };
-}
-
-/** 20,000 plays of 3,000 games by 500 players. */
-export function createLargeLedger(now: Date): LedgerRecords {
-  return generateLedger({ ...LARGE_LEDGER_SIZE, seed: SEED, now });
 }

@@ -1,41 +1,23 @@
 import assert from 'node:assert/strict';
-import { statSync } from 'node:fs';
-import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  EXPORT_DIRECTORY,
-  listBundledSources,
-  readExportedBundles,
-  readJson,
-  type ExportedBundle,
-} from '../release/bundle-sources';
+import { hasAndroidBytecode, measureAndroidSizes } from '../release/bundle-sizes';
+import { listBundledSources, readJson } from '../release/bundle-sources';
 import { collectLicenses, LICENSES_PATH } from '../release/collect-licenses';
 import { findDevelopmentSources } from '../release/find-development-sources';
 
-const MAX_BYTECODE_BYTES = 6_400_000;
-const MAX_TOTAL_BYTES = 8_000_000;
-
-function getByteCount(exportedPath: string): number {
-  return statSync(path.join(EXPORT_DIRECTORY, exportedPath)).size;
-}
-
-function checkSize(label: string, byteCount: number, maxByteCount: number): void {
-  console.log(`${label}: ${(byteCount / 1e6).toFixed(2)} MB of ${maxByteCount / 1e6} MB`);
-  assert(
-    byteCount <= maxByteCount,
-    `${label} is ${byteCount} bytes; the budget is ${maxByteCount}`,
-  );
-}
-
-function checkAndroidSizes({ bundle, assets }: ExportedBundle): void {
-  if (!bundle.endsWith('.hbc')) {
+function checkAndroidSizes(): void {
+  if (!hasAndroidBytecode()) {
     console.log('Sizes are not checked: the budgets apply to bytecode, and this export has none');
     return;
   }
-  const assetBytes = assets.reduce((sum, asset) => sum + getByteCount(asset.path), 0);
-  checkSize('Android bytecode', getByteCount(bundle), MAX_BYTECODE_BYTES);
-  checkSize('Android bytecode and assets', getByteCount(bundle) + assetBytes, MAX_TOTAL_BYTES);
+  for (const { name, byteCount, maxByteCount } of measureAndroidSizes()) {
+    console.log(`${name}: ${(byteCount / 1e6).toFixed(2)} MB of ${maxByteCount / 1e6} MB`);
+    assert(
+      byteCount <= maxByteCount,
+      `${name} is ${byteCount} bytes; the budget is ${maxByteCount}`,
+    );
+  }
 }
 
 const sources = listBundledSources();
@@ -48,4 +30,4 @@ assert(
   `${LICENSES_PATH} is out of date. Run "npm run generate-licenses".`,
 );
 
-checkAndroidSizes(readExportedBundles().android);
+checkAndroidSizes();

@@ -42,6 +42,6 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     openSettings: async () => window.alert('On a phone, this opens Settings.'),
     playSaveHaptic: () => {},
   };
-  await prepareLedger(platform, options.ledger);
+  await prepareLedger(platform, options);
   return options.storage === 'full' ? { ...platform, ...createFullStorage(platform) } : platform;
 }

@@ -5,7 +5,8 @@ import { DATABASE_NAME } from '@/platform/expo/database-file';
 import type { CorePlatform } from '@/platform/platform-services';
 import { createServiceContext } from '@/services/service-context';
 
-import { createLargeLedger, createSampleLedger } from '../../sample-ledger/create-sample-ledger';
+import { createSampleLedger } from '../../sample-ledger/create-sample-ledger';
+import { generateSizedLedger } from '../../sample-ledger/generate-sized-ledger';
 import { insertLedger } from '../../sample-ledger/insert-ledger';
 import type { BrowserFileStorage } from './browser-file-storage';
 import type { PreviewOptions } from './preview-options';
@@ -24,9 +25,10 @@ function removeLedgerParameter(): void {
 /** Resets the device to `ledger`. Without one, only the first visit resets, to the sample. */
 export async function prepareLedger(
   platform: CorePlatform & { files: BrowserFileStorage },
-  ledger: PreviewOptions['ledger'],
+  { ledger: requestedLedger, seed }: PreviewOptions,
 ): Promise<void> {
-  if (!ledger && localStorage.getItem(PREPARED_KEY)) return;
+  if (!requestedLedger && localStorage.getItem(PREPARED_KEY)) return;
+  const ledger = requestedLedger ?? 'sample';
   localStorage.removeItem(PREPARED_KEY);
   await platform.files.deleteAllFiles();
   await deleteDatabaseAsync(DATABASE_NAME);
@@ -34,10 +36,12 @@ export async function prepareLedger(
   // The schema must exist even when the ledger is empty, or `storage=full` could not launch.
   const context = await createServiceContext(platform);
   if (ledger !== 'empty') {
-    const createLedger = ledger === 'large' ? createLargeLedger : createSampleLedger;
+    const now = context.getCurrentTime();
+    const records =
+      ledger === 'sample' ? createSampleLedger(now) : generateSizedLedger(ledger, seed, now);
     for (const pragma of BULK_LOAD_PRAGMAS)
       await sql.raw(`PRAGMA ${pragma}`).execute(context.database);
-    await insertLedger(context, createLedger(context.getCurrentTime()));
+    await insertLedger(context, records);
   }
   await context.database.destroy();
 
