@@ -64,6 +64,7 @@ export function PlayForm({
   const isLandscape = width > height;
   const insets = useSafeAreaInsets();
   const scroller = useFieldScroller();
+  const { scrollViewProps, setContentView } = scroller;
   const [editedPlayer] = useState(() =>
     createEditedPlayerStore(findUnscoredPlayerId(form.getValues())),
   );
@@ -123,10 +124,10 @@ export function PlayForm({
       )}
       <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
         <ScreenScrollView
-          {...scroller.scrollViewProps}
+          {...scrollViewProps}
           sidePadding={isKeypadBesideForm ? insets.left + 16 : undefined}
         >
-          <View ref={scroller.setContentView} collapsable={false} className="gap-3">
+          <View ref={setContentView} collapsable={false} className="gap-3">
             {notice ? <Banner tone="warning" title={notice} /> : null}
             <GameField />
             <PlayersField />
