@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldMessage } from '@/components/ui/field-message';
+import { ScreenScrollView } from '@/components/ui/screen';
 import { useGameForm } from '@/hooks/use-game-form';
 import { useLedgerMutation } from '@/hooks/use-ledger-mutation';
 import { getUserMessage } from '@/lib/errors';
@@ -11,6 +12,9 @@ import { NEW_GAME_VALUES } from '@/schemas/game-form';
 import { createGame } from '@/services/games/game-commands';
 
 import { GameFields } from './game-fields';
+
+/** The buttons stay above the keyboard, so the focused field has to clear them too. */
+const KEYBOARD_OFFSET = 96;
 
 interface QuickGameFormProps {
   initialName: string;
@@ -31,9 +35,9 @@ export function QuickGameForm({
   });
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 pb-2">
+      <ScreenScrollView sidePadding={0} bottomOffset={KEYBOARD_OFFSET} className="gap-4">
         <GameFields control={form.control} focusesName={initialName === ''} />
-      </ScrollView>
+      </ScreenScrollView>
       {creation.error && <FieldMessage message={getUserMessage(creation.error)} />}
       <View className="flex-row gap-2 py-2">
         <Button label="Back" variant="outline" onPress={onCancel} />

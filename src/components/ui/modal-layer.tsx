@@ -17,7 +17,6 @@ interface ModalLayerProps extends PropsWithChildren {
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
   // A tap outside a field is meant to hide the keyboard, and closing would discard the typed text.
   function handleScrimPress(): void {
-    // On Android, KeyboardController.dismiss does not know the inputs of a modal's window.
     if (KeyboardController.isVisible()) Keyboard.dismiss();
     else onClose();
   }
