@@ -1,7 +1,7 @@
 import { File, FileMode, type FileHandle } from 'expo-file-system';
 
 import type { FileStorage } from '../file-storage';
-import { deleteIfPresent, ensureDirectory, getFile } from './file-paths';
+import { deleteIfPresent, ensureDirectory, getFile, getUri } from './file-paths';
 
 function withHandle<Result>(
   file: File,
@@ -64,5 +64,5 @@ export const fileStorage: FileStorage = {
   },
   moveFile: async (source, destination) => getFile(source).move(getFile(destination)),
   deleteFile: async (location) => deleteIfPresent(getFile(location)),
-  getUri: (location) => getFile(location).uri,
+  getUri,
 };

@@ -22,6 +22,11 @@ test('lists a file under the name it was given', async () => {
   expect(await fileStorage.listFiles('backups')).toEqual([{ name: BACKUP.name, byteCount: 2 }]);
 });
 
+test('getUri creates no directory', () => {
+  fileStorage.getUri(BACKUP);
+  expect(Paths.document.list()).toEqual([]);
+});
+
 test('only temporary files are in the cache', () => {
   expect(fileStorage.getUri(STAGED)).toBe(`${Paths.cache.uri}temporary/staged`);
   expect(fileStorage.getUri(BACKUP)).toContain(`${Paths.document.uri}backups/`);
