@@ -1,4 +1,5 @@
 import { LIMITS } from '@/schemas/limits';
+import type { Player } from '@/schemas/player';
 
 import { toIdentityKey, truncateText } from './text';
 
@@ -10,4 +11,8 @@ export function findFreeNickname(nickname: string, takenIdentityKeys: ReadonlySe
     candidate = truncateText(nickname, LIMITS.nicknameLength - suffix.length).trimEnd() + suffix;
   }
   return candidate;
+}
+
+export function getActiveIdentityKeys(players: Player[]): string[] {
+  return players.filter(({ active }) => active).map(({ nickname }) => toIdentityKey(nickname));
 }

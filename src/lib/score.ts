@@ -35,3 +35,9 @@ export function parseScore(text: string): ParsedScore {
   const isInRange = Math.abs(total) <= LIMITS.scoreMagnitude;
   return isInRange ? { status: 'valid', value: roundScore(total) } : { status: 'outOfRange' };
 }
+
+/** Returns null unless `text` is a valid score. */
+export function parseScoreOrNull(text: string): number | null {
+  const score = parseScore(text);
+  return score.status === 'valid' ? score.value : null;
+}

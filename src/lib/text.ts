@@ -40,3 +40,7 @@ export function toSearchKey(text: string): string {
 export function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
+
+export function encodeText(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}

@@ -12,12 +12,3 @@ export async function selectActiveRevisionIds(database: Database): Promise<strin
     .execute();
   return rows.map((row) => row.latest_revision_id);
 }
-
-export async function countActivePlays(database: Database): Promise<number> {
-  const { playCount } = await database
-    .selectFrom('plays')
-    .select(database.fn.countAll<number>().as('playCount'))
-    .where('is_active', '=', 1)
-    .executeTakeFirstOrThrow();
-  return playCount;
-}

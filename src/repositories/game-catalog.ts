@@ -5,7 +5,7 @@ import type { GameListItem, GameQuery } from '@/schemas/catalog';
 
 import { toGame } from './game-records';
 import { matchSearch } from './search';
-import { getLastPlayedOn } from './statistics/latest-values';
+import { getGameLastPlayedOn } from './statistics/latest-values';
 
 const ACTIVE_PLAYS = sql`FROM plays WHERE game_id = games.id AND is_active = 1`;
 const PLAY_COUNT = sql<number>`(SELECT count(*) ${ACTIVE_PLAYS})`;
@@ -30,7 +30,7 @@ export async function selectGameListItems(
   const rows = await database
     .selectFrom('games')
     .selectAll()
-    .select([PLAY_COUNT.as('play_count'), getLastPlayedOn('games.id').as('last_played_on')])
+    .select([PLAY_COUNT.as('play_count'), getGameLastPlayedOn('games.id').as('last_played_on')])
     .where('id', 'in', pageIds)
     .orderBy(ordering)
     .execute();

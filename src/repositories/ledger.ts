@@ -1,12 +1,10 @@
 import { sql } from 'kysely';
 
 import type { Database } from '@/database/tables';
-import type { LedgerCounts } from '@/schemas/backup';
 import type { Game } from '@/schemas/game';
 import type { Play } from '@/schemas/play';
 import type { Player } from '@/schemas/player';
 
-import { toIdList } from './batches';
 import { toGame } from './game-records';
 import { toPlayer } from './player-records';
 
@@ -30,41 +28,6 @@ export async function selectAllPlays(database: Database): Promise<Play[]> {
     status: row.is_active === 1 ? 'active' : 'voided',
     latestRevisionId: row.latest_revision_id,
   }));
-}
-
-export function selectLedgerCounts(database: Database): Promise<LedgerCounts> {
-  return database
-    .selectNoFrom([
-      sql<number>`(SELECT count(*) FROM games)`.as('games'),
-      sql<number>`(SELECT count(DISTINCT photo_path) FROM games)`.as('photos'),
-      sql<number>`(SELECT count(*) FROM players)`.as('players'),
-      sql<number>`(SELECT count(*) FROM plays)`.as('plays'),
-      sql<number>`(SELECT count(*) FROM play_revisions)`.as('revisions'),
-    ])
-    .executeTakeFirstOrThrow();
-}
-
-/** Counts all plays, or only those recorded after `createdAfter`. */
-export async function countRecordedPlays(
-  database: Database,
-  createdAfter?: string,
-): Promise<number> {
-  const query = database.selectFrom('plays').select(sql<number>`count(*)`.as('playCount'));
-  const filteredQuery = createdAfter ? query.where('created_at', '>', createdAfter) : query;
-  return (await filteredQuery.executeTakeFirstOrThrow()).playCount;
-}
-
-/** Returns the `fileNames` that no game references and no setting, such as a draft, contains. */
-export async function selectUnreferencedFileNames(
-  database: Database,
-  fileNames: string[],
-): Promise<string[]> {
-  const { rows } = await sql<{ value: string }>`
-    SELECT value FROM ${toIdList(fileNames)}
-    WHERE value NOT IN (SELECT photo_path FROM games WHERE photo_path IS NOT NULL)
-      AND NOT EXISTS (SELECT 1 FROM settings WHERE instr(value_json, value) > 0)
-  `.execute(database);
-  return rows.map(({ value }) => value);
 }
 
 const TABLES_IN_DELETION_ORDER = [

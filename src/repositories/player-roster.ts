@@ -7,16 +7,15 @@ import type { Player } from '@/schemas/player';
 
 import { toPlayer } from './player-records';
 import { matchSearch } from './search';
+import { getPlayerLastPlayedOn } from './statistics/latest-values';
 
-const PARTICIPATIONS = sql`FROM active_participants WHERE player_id = players.id`;
 const PLAY_COUNT = sql<number>`coalesce(
   (SELECT play_count FROM player_totals WHERE player_id = players.id), 0)`;
-const LAST_PLAYED_ON = sql<string | null>`(SELECT played_on FROM plays
-  WHERE id = (SELECT play_id ${PARTICIPATIONS} ORDER BY played_at_ms DESC LIMIT 1))`;
 
 const ORDERINGS = {
   name: sql`search_key`,
-  lastPlayed: sql`(SELECT max(played_at_ms) ${PARTICIPATIONS}) DESC, search_key`,
+  lastPlayed: sql`(SELECT max(played_at_ms) FROM active_participants WHERE player_id = players.id)
+    DESC, search_key`,
   playCount: sql`play_count DESC, search_key`,
 };
 
@@ -28,7 +27,7 @@ export async function selectPlayerListItems(
   const rows = await database
     .selectFrom('players')
     .selectAll()
-    .select([PLAY_COUNT.as('play_count'), LAST_PLAYED_ON.as('last_played_on')])
+    .select([PLAY_COUNT.as('play_count'), getPlayerLastPlayedOn('players.id').as('last_played_on')])
     .where(matchSearch('search_key', search))
     .orderBy(sql`is_active DESC, ${ORDERINGS[sort]}, id`)
     .execute();

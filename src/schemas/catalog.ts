@@ -4,7 +4,7 @@ import type { CollectionStatus, Game } from './game';
 import type { Player } from './player';
 import type { Setting } from './setting';
 
-export const catalogSortSchema = z.enum(['name', 'lastPlayed', 'playCount']);
+const catalogSortSchema = z.enum(['name', 'lastPlayed', 'playCount']);
 export type CatalogSort = z.infer<typeof catalogSortSchema>;
 
 export interface CatalogQuery {

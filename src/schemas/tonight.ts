@@ -1,12 +1,15 @@
 import * as z from 'zod';
 
+import { createCountInputSchema } from './fields';
 import type { Game } from './game';
 import { LIMITS } from './limits';
 import type { Setting } from './setting';
 
 export const MINUTES_STEP = 15;
 
-export const tonightCriteriaSchema = z.object({
+export const minutesInputSchema = createCountInputSchema(LIMITS.minutes);
+
+const tonightCriteriaSchema = z.object({
   playerCount: z.int().min(1).max(LIMITS.gamePlayerCount),
   availableMinutes: z.int().min(1).max(LIMITS.minutes),
 });

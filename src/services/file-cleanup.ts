@@ -1,5 +1,5 @@
 import type { FileLocation, FileStorage, StorageDirectory } from '@/platform/file-storage';
-import { selectUnreferencedFileNames } from '@/repositories/ledger';
+import { selectUnreferencedFileNames } from '@/repositories/file-references';
 
 import type { ServiceContext } from './service-context';
 

@@ -5,10 +5,14 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import type { CheckpointComparisonState } from '@/hooks/use-checkpoint-comparison';
+import type { FileQuery } from '@/hooks/use-file-query';
 import { getUserMessage } from '@/lib/errors';
+import type { CheckpointCounts } from '@/services/launch/compare-checkpoint';
 
-export function CheckpointComparison({ query, progress }: CheckpointComparisonState): ReactElement {
+export function CheckpointComparison({
+  query,
+  progress,
+}: FileQuery<CheckpointCounts>): ReactElement {
   if (query.data) {
     const { currentCounts, checkpointCounts } = query.data;
     return (

@@ -1,4 +1,5 @@
 import type { LedgerCounts } from '@/schemas/backup';
+import type { LedgerRecords } from '@/schemas/ledger';
 
 export function countRecords(sections: Record<keyof LedgerCounts, unknown[]>): LedgerCounts {
   return {
@@ -8,4 +9,8 @@ export function countRecords(sections: Record<keyof LedgerCounts, unknown[]>): L
     plays: sections.plays.length,
     revisions: sections.revisions.length,
   };
+}
+
+export function hasRecords(records: LedgerRecords): boolean {
+  return Object.values(records).some((section) => section.length > 0);
 }

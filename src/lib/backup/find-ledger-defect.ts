@@ -1,5 +1,5 @@
 import { groupByKey } from '@/lib/arrays';
-import { toIdentityKey } from '@/lib/text';
+import { getActiveIdentityKeys } from '@/lib/nicknames';
 import type { LedgerRecords } from '@/schemas/ledger';
 import type { Play, PlayRevision } from '@/schemas/play';
 
@@ -12,8 +12,7 @@ function findDuplicate(records: LedgerRecords, photoFileNames: string[]): string
     if (hasDuplicates(records[section].map(({ id }) => id))) return `${section} repeats an id`;
   }
   if (hasDuplicates(photoFileNames)) return 'photos repeats a fileName';
-  const activePlayers = records.players.filter(({ active }) => active);
-  const identityKeys = activePlayers.map(({ nickname }) => toIdentityKey(nickname));
+  const identityKeys = getActiveIdentityKeys(records.players);
   return hasDuplicates(identityKeys) ? 'active players repeat a nickname' : null;
 }
 

@@ -1,5 +1,5 @@
 import { groupByKey } from '@/lib/arrays';
-import { parseScore } from '@/lib/score';
+import { parseScoreOrNull } from '@/lib/score';
 import { isResultConsistent, isScoreMode } from '@/lib/winners';
 import type { ResultMode } from '@/schemas/game';
 import type { PlaySnapshot } from '@/schemas/play';
@@ -14,11 +14,6 @@ export interface ResolvedParticipant extends Omit<SourceParticipant, 'player'> {
 
 type PlayResult = Pick<PlaySnapshot, 'resultMode' | 'coopOutcome' | 'participants'>;
 
-function readScore(scoreText: string): number | null {
-  const score = parseScore(scoreText);
-  return score.status === 'valid' ? score.value : null;
-}
-
 function buildResult(resultMode: ResultMode, participants: ResolvedParticipant[]): PlayResult {
   const teamOutcome = participants.some(({ isWinner }) => isWinner) ? 'won' : 'lost';
   return {
@@ -27,7 +22,7 @@ function buildResult(resultMode: ResultMode, participants: ResolvedParticipant[]
     participants: participants.map(({ player, scoreText, isWinner }, index) => ({
       playerId: player.id,
       nicknameAtPlay: player.nickname,
-      score: isScoreMode(resultMode) ? readScore(scoreText) : null,
+      score: isScoreMode(resultMode) ? parseScoreOrNull(scoreText) : null,
       isWinner,
       seat: index + 1,
     })),
@@ -47,7 +42,9 @@ export function convertResult(
 export function describeScores(participants: ResolvedParticipant[]): string[] {
   const scores = participants
     .filter(({ scoreText }) => scoreText !== '')
-    .map(({ player, scoreText }) => `${player.nickname} ${readScore(scoreText) ?? scoreText}`);
+    .map(
+      ({ player, scoreText }) => `${player.nickname} ${parseScoreOrNull(scoreText) ?? scoreText}`,
+    );
   return scores.length > 0 ? [`Scores: ${scores.join(', ')}`] : [];
 }
 

@@ -1,4 +1,4 @@
-import { groupByKey } from '@/lib/arrays';
+import { groupByKey, indexById } from '@/lib/arrays';
 import { processInChunks } from '@/lib/progress';
 import type { Game } from '@/schemas/game';
 import { LIMITS } from '@/schemas/limits';
@@ -20,7 +20,7 @@ export async function planGames(context: PlanContext): Promise<RecordPlan<Game>>
     })),
     maxNameLength: LIMITS.gameNameLength,
   });
-  const ledgerGames = new Map(ledger.games.map((game) => [game.id, game]));
+  const ledgerGames = indexById(ledger.games);
   const playedGameIds = new Set(ledger.revisions.map(({ snapshot }) => snapshot.gameId));
   const playsByGame = groupByKey(source.plays, ({ gameId }) => gameId);
 

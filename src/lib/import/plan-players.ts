@@ -1,4 +1,5 @@
-import { findFreeNickname } from '@/lib/nicknames';
+import { indexById } from '@/lib/arrays';
+import { findFreeNickname, getActiveIdentityKeys } from '@/lib/nicknames';
 import { toIdentityKey } from '@/lib/text';
 import { LIMITS } from '@/schemas/limits';
 import type { Player } from '@/schemas/player';
@@ -9,10 +10,6 @@ import type { SourcePlay, SourcePlayer } from './import-source';
 import { limitText } from './limit-values';
 import { matchRecords } from './match-records';
 import type { PlanContext, RecordPlan } from './plan-context';
-
-function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
 
 function indexParticipants(plays: SourcePlay[]): Map<string, SourcePlayer> {
   return indexById(plays.flatMap(getSeatedParticipants).map(({ player }) => player));
@@ -40,8 +37,7 @@ function matchPlayers(context: PlanContext, guests: SourcePlayer[]): Map<string,
 
 /** Adds a suffix to each taken nickname, after every free one has been claimed by its first user. */
 function resolveNicknames(newPlayers: Player[], { ledger, findings }: PlanContext): void {
-  const activePlayers = ledger.players.filter(({ active }) => active);
-  const takenKeys = new Set(activePlayers.map(({ nickname }) => toIdentityKey(nickname)));
+  const takenKeys = new Set(getActiveIdentityKeys(ledger.players));
   const namesakes: Player[] = [];
   for (const player of newPlayers.filter(({ active }) => active)) {
     const key = toIdentityKey(player.nickname);

@@ -1,5 +1,5 @@
 import { formatDay } from '@/lib/format-dates';
-import { formatDuration, formatPlayerRange } from '@/lib/format-values';
+import { describePlayerRange, formatDuration } from '@/lib/format-values';
 import { COLLECTION_STATUS_LABELS, RESULT_MODE_LABELS, REVISION_KIND_LABELS } from '@/lib/labels';
 import { getWallClockDay } from '@/lib/timestamps';
 import type { Game } from '@/schemas/game';
@@ -15,7 +15,7 @@ export interface ConflictDescription {
 
 const GAME_FORMATTERS: ((game: Game) => string)[] = [
   ({ name }) => `“${name}”`,
-  (game) => `${formatPlayerRange(game)} ${game.maxPlayers === 1 ? 'player' : 'players'}`,
+  describePlayerRange,
   ({ typicalMinutes }) => formatDuration(typicalMinutes),
   ({ resultMode }) => `“${RESULT_MODE_LABELS[resultMode]}”`,
   ({ collectionStatus }) => `“${COLLECTION_STATUS_LABELS[collectionStatus]}”`,

@@ -1,3 +1,4 @@
+import { indexById } from '@/lib/arrays';
 import { areJsonValuesEqual } from '@/lib/backup/canonical-json';
 
 import type { VersionConflict } from './merge-conflict';
@@ -18,7 +19,7 @@ export function mergeByUpdateTime<Entry extends UpdatableRecord>(
   localRecords: Entry[],
   fileRecords: Entry[],
 ): RecordMerge<Entry> {
-  const localById = new Map(localRecords.map((record) => [record.id, record]));
+  const localById = indexById(localRecords);
   const merge: RecordMerge<Entry> = { incoming: [], conflicts: [] };
   for (const file of fileRecords) {
     const local = localById.get(file.id);

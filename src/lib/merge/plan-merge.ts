@@ -1,4 +1,4 @@
-import { groupByKey } from '@/lib/arrays';
+import { groupByKey, indexById } from '@/lib/arrays';
 import { processInChunks, type ProgressReporter } from '@/lib/progress';
 import type { LedgerRecords } from '@/schemas/ledger';
 
@@ -31,8 +31,8 @@ export async function planMerge(
     ],
   };
 
-  const localPlaysById = new Map(local.plays.map((play) => [play.id, play]));
-  const localRevisionsById = new Map(local.revisions.map((revision) => [revision.id, revision]));
+  const localPlaysById = indexById(local.plays);
+  const localRevisionsById = indexById(local.revisions);
   const localHistories = groupByKey(local.revisions, ({ playId }) => playId);
   const fileHistories = groupByKey(file.revisions, ({ playId }) => playId);
   await processInChunks(environment, 'Comparing plays', file.plays, (plays) => {

@@ -1,13 +1,9 @@
-import { findFreeNickname } from '@/lib/nicknames';
+import { findFreeNickname, getActiveIdentityKeys } from '@/lib/nicknames';
 import { toIdentityKey } from '@/lib/text';
 import type { Player } from '@/schemas/player';
 
 import { getRetainedRecords } from './merge-by-update-time';
 import type { MergeConflict } from './merge-conflict';
-
-function getActiveIdentityKeys(players: Player[]): string[] {
-  return players.filter(({ active }) => active).map(({ nickname }) => toIdentityKey(nickname));
-}
 
 /** Adds a suffix to each incoming active player whose nickname a retained active player has. */
 export function resolveNicknames(

@@ -1,13 +1,12 @@
 import type { PlayFormValues } from '@/schemas/play-form';
 
-import { parseScore } from '../score';
+import { parseScoreOrNull } from '../score';
 import { findBestScore, isScoreMode } from '../winners';
 
 /** Returns null outside a score mode, and for text that is not a score. */
 export function getFormScore(values: PlayFormValues, playerId: string): number | null {
   if (!isScoreMode(values.resultMode)) return null;
-  const score = parseScore(values.scoreTexts[playerId] ?? '');
-  return score.status === 'valid' ? score.value : null;
+  return parseScoreOrNull(values.scoreTexts[playerId] ?? '');
 }
 
 export function findBestScorers(

@@ -3,7 +3,7 @@ import { stepCount } from '@/lib/step-count';
 import { LIMITS } from '@/schemas/limits';
 import {
   MINUTES_STEP,
-  tonightCriteriaSchema,
+  minutesInputSchema,
   type NearestMatch,
   type TonightCriteria,
 } from '@/schemas/tonight';
@@ -16,8 +16,7 @@ export function stepMinutes(minutes: number, direction: -1 | 1): number {
 
 /** Returns null unless `text` is a whole number of minutes within the limits. */
 export function parseMinutes(text: string): number | null {
-  if (!/^\d+$/.test(text.trim())) return null;
-  return tonightCriteriaSchema.shape.availableMinutes.safeParse(Number(text)).data ?? null;
+  return minutesInputSchema.safeParse(text).data ?? null;
 }
 
 /** "4 players in 45 min" */

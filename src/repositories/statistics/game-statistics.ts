@@ -4,7 +4,7 @@ import type { Database } from '@/database/tables';
 import type { ScoreMode } from '@/lib/winners';
 import type { GameTotals, ScoreHolder, ScoreStatistics } from '@/schemas/statistics';
 
-import { getLastPlayedOn } from './latest-values';
+import { getGameLastPlayedOn } from './latest-values';
 import { PLAYS_WITH_PARTICIPANTS } from './player-totals';
 
 interface GameAggregates extends Pick<GameTotals, 'playCount' | 'coopPlayCount' | 'coopWinCount'> {
@@ -20,7 +20,7 @@ export function selectGameAggregates(database: Database, gameId: string): Promis
       sql<number>`count(coop_outcome)`.as('coopPlayCount'),
       sql<number>`total(coop_outcome IS 'won')`.as('coopWinCount'),
       sql<number | null>`avg(nullif(duration_minutes, 0))`.as('averageMinutes'),
-      getLastPlayedOn('plays.game_id').as('lastPlayedOn'),
+      getGameLastPlayedOn('plays.game_id').as('lastPlayedOn'),
     ])
     .where('game_id', '=', gameId)
     .where('is_active', '=', 1)

@@ -16,15 +16,27 @@ export function getLatestGameName(gameIdColumn: string): RawBuilder<string> {
   return getLatestPlayColumn('game_name_at_play', gameIdColumn);
 }
 
-export function getLastPlayedOn(gameIdColumn: string): RawBuilder<string | null> {
+export function getGameLastPlayedOn(gameIdColumn: string): RawBuilder<string | null> {
   return getLatestPlayColumn('played_on', gameIdColumn);
+}
+
+function getLatestParticipantColumn<Value>(
+  column: string,
+  playerIdColumn: string,
+): RawBuilder<Value> {
+  return sql`(
+    SELECT ${sql.ref(`latest.${column}`)} FROM active_participants AS latest
+    WHERE latest.player_id = ${sql.ref(playerIdColumn)}
+    ORDER BY latest.played_at_ms DESC, latest.play_created_at DESC, latest.play_id DESC LIMIT 1
+  )`;
 }
 
 /** The player must have an active play. */
 export function getLatestNickname(playerIdColumn: string): RawBuilder<string> {
-  return sql`(
-    SELECT latest.nickname_at_play FROM active_participants AS latest
-    WHERE latest.player_id = ${sql.ref(playerIdColumn)}
-    ORDER BY latest.played_at_ms DESC, latest.play_created_at DESC, latest.play_id DESC LIMIT 1
-  )`;
+  return getLatestParticipantColumn('nickname_at_play', playerIdColumn);
+}
+
+export function getPlayerLastPlayedOn(playerIdColumn: string): RawBuilder<string | null> {
+  const playId = getLatestParticipantColumn('play_id', playerIdColumn);
+  return sql`(SELECT played_on FROM plays WHERE plays.id = ${playId})`;
 }

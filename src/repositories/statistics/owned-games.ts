@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '@/database/tables';
 import type { NearestMatch, TonightCriteria, TonightGame } from '@/schemas/tonight';
 
-import { getLastPlayedOn } from './latest-values';
+import { getGameLastPlayedOn } from './latest-values';
 
 function buildOwnedGamesQuery(database: Database) {
   return database
@@ -15,7 +15,7 @@ function buildOwnedGamesQuery(database: Database) {
       'max_players as maxPlayers',
       'typical_minutes as typicalMinutes',
       'photo_path as photoPath',
-      getLastPlayedOn('games.id').as('lastPlayedOn'),
+      getGameLastPlayedOn('games.id').as('lastPlayedOn'),
     ])
     .where('collection_status', '=', 'owned');
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '@/database/tables';
 import type { GamePlayCount, HeadToHead, WinRecord } from '@/schemas/statistics';
 
-import { getLatestGameName, getLatestNickname } from './latest-values';
+import { getLatestGameName, getLatestNickname, getPlayerLastPlayedOn } from './latest-values';
 
 interface PlayerAggregates extends WinRecord {
   /** A `1` for each win and a `0` for each other play, in chronological order. */
@@ -37,14 +37,9 @@ export async function selectPlayerLastPlayedOn(
   playerId: string,
 ): Promise<string | null> {
   const row = await database
-    .selectFrom('active_participants as participants')
-    .innerJoin('plays', 'plays.id', 'participants.play_id')
-    .select('played_on')
-    .where('player_id', '=', playerId)
-    .orderBy('participants.played_at_ms', 'desc')
-    .orderBy('play_created_at', 'desc')
-    .orderBy('play_id', 'desc')
-    .limit(1)
+    .selectFrom('players')
+    .select(getPlayerLastPlayedOn('players.id').as('played_on'))
+    .where('id', '=', playerId)
     .executeTakeFirst();
   return row?.played_on ?? null;
 }

@@ -7,10 +7,11 @@ import { CheckpointComparison } from '@/components/launch/checkpoint-comparison'
 import { Button } from '@/components/ui/button';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useCheckpointComparison } from '@/hooks/use-checkpoint-comparison';
+import { useFileQuery } from '@/hooks/use-file-query';
 import { useLedgerMutation } from '@/hooks/use-ledger-mutation';
 import { useProgress } from '@/hooks/use-progress';
 import type { FileLocation } from '@/platform/file-storage';
+import { compareCheckpoint } from '@/services/launch/compare-checkpoint';
 import { keepCurrentLedger, type InterruptedRestore } from '@/services/launch/launch-app';
 import { undoRestore } from '@/services/restore/restore-backup';
 
@@ -24,7 +25,7 @@ export function InterruptedRestoreScreen({
   onResolve,
 }: InterruptedRestoreScreenProps): ReactElement {
   const { checkpoint, hasCompleted } = restore;
-  const comparison = useCheckpointComparison(checkpoint);
+  const comparison = useFileQuery('checkpointComparison', checkpoint, compareCheckpoint);
   const [progress, trackProgress] = useProgress();
   const resolution = useLedgerMutation<FileLocation | null>(
     (context, chosenCheckpoint) =>

@@ -1,5 +1,6 @@
 import { DamagedBackupError, NewerBackupError } from '@/lib/backup/backup-errors';
 import { toCanonicalJson } from '@/lib/backup/canonical-json';
+import { encodeText } from '@/lib/text';
 import type { FileLocation, FileStorage } from '@/platform/file-storage';
 import type { CorePlatform } from '@/platform/platform-services';
 import {
@@ -10,8 +11,6 @@ import {
   type BackupHeader,
   type LedgerCounts,
 } from '@/schemas/backup';
-
-import { encodeText } from './serialize-payload';
 
 const PAYLOAD_KEY = ',"payload":';
 const MAX_HEADER_BYTES = 1024;

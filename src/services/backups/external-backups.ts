@@ -1,6 +1,6 @@
 import type { FileLocation } from '@/platform/file-storage';
 import type { ShareSheet } from '@/platform/share-sheet';
-import { countRecordedPlays } from '@/repositories/ledger';
+import { countPlaysCreatedAfter, countRows } from '@/repositories/record-counts';
 import {
   EXTERNAL_BACKUP_SETTING,
   LEDGER_REPLACEMENT_SETTING,
@@ -11,7 +11,7 @@ import {
 import type { ServiceContext } from '../service-context';
 import { getSetting, saveSetting } from '../settings';
 
-export const REMINDER_PLAY_COUNT = 25;
+const REMINDER_PLAY_COUNT = 25;
 
 export interface BackupStatus {
   /** The creation time of the newest backup that was shared or saved outside the app. */
@@ -28,12 +28,12 @@ interface BackupFile {
 export async function getBackupStatus(context: ServiceContext): Promise<BackupStatus> {
   const externalBackup = await getSetting(context, EXTERNAL_BACKUP_SETTING);
   const dismissedPlayCount = await getSetting(context, REMINDER_DISMISSAL_SETTING);
-  let unsavedPlayCount = await countRecordedPlays(context.database);
+  let unsavedPlayCount = await countRows(context.database, 'plays');
   if (externalBackup) {
     // Merged and imported plays keep an earlier `createdAt`, so only the total reveals them.
     unsavedPlayCount = Math.max(
       unsavedPlayCount - externalBackup.playCount,
-      await countRecordedPlays(context.database, externalBackup.createdAt),
+      await countPlaysCreatedAfter(context.database, externalBackup.createdAt),
     );
   }
   return {

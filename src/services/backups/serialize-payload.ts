@@ -3,6 +3,7 @@ import { toCanonicalJson } from '@/lib/backup/canonical-json';
 import { withPooledBuffer } from '@/lib/backup/pooled-buffer';
 import type { UncheckedRecords } from '@/lib/backup/validate-records';
 import { processInChunks } from '@/lib/progress';
+import { encodeText } from '@/lib/text';
 import type { FileLocation } from '@/platform/file-storage';
 import { MAX_BACKUP_BYTES } from '@/schemas/backup';
 
@@ -23,10 +24,6 @@ export interface Payload extends UncheckedRecords {
 type Segment = Uint8Array | PhotoFile;
 
 const SORTED_SECTIONS = ['games', 'photos', 'players', 'plays', 'revisions'] as const;
-
-export function encodeText(text: string): Uint8Array {
-  return new TextEncoder().encode(text);
-}
 
 function getByteCount(segment: Segment): number {
   return 'location' in segment ? 4 * Math.ceil(segment.byteCount / 3) : segment.length;

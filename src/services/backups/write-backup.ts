@@ -3,6 +3,7 @@ import { areJsonValuesEqual } from '@/lib/backup/canonical-json';
 import { countRecords } from '@/lib/backup/count-records';
 import { validateRecords } from '@/lib/backup/validate-records';
 import { AppError } from '@/lib/errors';
+import { encodeText } from '@/lib/text';
 import type { FileLocation } from '@/platform/file-storage';
 import { MAX_BACKUP_BYTES, type BackupHeader, type LedgerCounts } from '@/schemas/backup';
 import type { LedgerRecords } from '@/schemas/ledger';
@@ -11,7 +12,7 @@ import { deleteFilesQuietly } from '../file-cleanup';
 import type { FileOperation } from '../operation';
 import { createHeader, formatFilePrefix, readStoredHeader } from './backup-header';
 import { listGamePhotos } from './game-photos';
-import { encodeText, serializePayload } from './serialize-payload';
+import { serializePayload } from './serialize-payload';
 
 export interface WrittenBackup {
   location: FileLocation;

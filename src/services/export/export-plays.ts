@@ -1,6 +1,8 @@
+import { resolveIds } from '@/lib/arrays';
 import { CSV_HEADER, formatCsvRows } from '@/lib/export/format-csv';
 import { formatPlayText } from '@/lib/export/format-play-text';
 import { processInChunks, type ProgressOptions } from '@/lib/progress';
+import { encodeText } from '@/lib/text';
 import { getLocalDay } from '@/lib/timestamps';
 import type { FileLocation } from '@/platform/file-storage';
 import { selectActiveRevisionIds } from '@/repositories/exported-plays';
@@ -49,18 +51,12 @@ async function writePlays(
 ): Promise<void> {
   const { database, files } = operation;
   const { header, formatPlays } = LAYOUTS[format];
-  const encoder = new TextEncoder();
   const revisionIds = await selectActiveRevisionIds(database);
 
-  await files.writeBytes(location, encoder.encode(header));
+  await files.writeBytes(location, encodeText(header));
   await processInChunks(operation, 'Writing plays', revisionIds, async (pageIds) => {
-    const revisions = await selectRevisions(database, 'id', pageIds);
-    const revisionsById = new Map(revisions.map((revision) => [revision.id, revision]));
-    const orderedRevisions = pageIds.flatMap((id) => revisionsById.get(id) ?? []);
-    await files.appendBytes(
-      location,
-      encoder.encode(formatPlays(orderedRevisions, uses24HourClock)),
-    );
+    const revisions = resolveIds(pageIds, await selectRevisions(database, 'id', pageIds));
+    await files.appendBytes(location, encodeText(formatPlays(revisions, uses24HourClock)));
   });
 }
 

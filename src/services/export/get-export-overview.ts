@@ -1,4 +1,4 @@
-import { countActivePlays } from '@/repositories/exported-plays';
+import { countActivePlays } from '@/repositories/record-counts';
 import type { PlaySnapshot } from '@/schemas/play';
 
 import { listRecentPlays } from '../plays/list-plays';

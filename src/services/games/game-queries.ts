@@ -1,7 +1,7 @@
 import { AppError } from '@/lib/errors';
 import { hasGameRevisions, selectGameListItems } from '@/repositories/game-catalog';
 import { selectGamesByIds } from '@/repositories/game-records';
-import { selectRowCount } from '@/repositories/row-count';
+import { countRows } from '@/repositories/record-counts';
 import type { GamePage, GameQuery } from '@/schemas/catalog';
 import type { Game } from '@/schemas/game';
 
@@ -19,7 +19,7 @@ export async function listGames(
 }
 
 export function countGames({ database }: ServiceContext): Promise<number> {
-  return selectRowCount(database, 'games');
+  return countRows(database, 'games');
 }
 
 export async function getGame({ database }: ServiceContext, gameId: string): Promise<Game> {

@@ -1,3 +1,4 @@
+import { hasRecords } from '@/lib/backup/count-records';
 import type { ImportSource } from '@/lib/import/import-source';
 import { planImport, type ImportPlan } from '@/lib/import/plan-import';
 import type { ProgressListener, ProgressOptions } from '@/lib/progress';
@@ -41,8 +42,7 @@ export function previewImport(
 
     const ledger = await readLedger(operation);
     const { changes, counts, findings } = await planImport(operation, source, ledger);
-    const hasChanges = Object.values(changes).some((records) => records.length > 0);
-    return { source, counts, findings, hasChanges };
+    return { source, counts, findings, hasChanges: hasRecords(changes) };
   });
 }
 

@@ -1,6 +1,6 @@
 import { createProgressReporter, type ProgressOptions } from '@/lib/progress';
 import type { FileLocation } from '@/platform/file-storage';
-import { selectLedgerCounts } from '@/repositories/ledger';
+import { selectLedgerCounts } from '@/repositories/record-counts';
 import type { LedgerCounts } from '@/schemas/backup';
 
 import { readBackup, releaseBackup } from '../backups/read-backup';

@@ -2,7 +2,7 @@ import { NewerSchemaError } from '@/database/migrate-database';
 import { getRestoreKind, type RestoreKind } from '@/lib/backup/file-names';
 import type { FileLocation } from '@/platform/file-storage';
 import type { CorePlatform } from '@/platform/platform-services';
-import { selectLedgerCounts } from '@/repositories/ledger';
+import { selectLedgerCounts } from '@/repositories/record-counts';
 import { LAST_RESTORE_SETTING } from '@/schemas/backup';
 
 import { deleteUnreferencedFiles, runCleanup } from '../file-cleanup';

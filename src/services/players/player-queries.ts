@@ -1,7 +1,7 @@
 import { AppError } from '@/lib/errors';
 import { selectPlayersByIds } from '@/repositories/player-records';
 import { hasPlayerRevisions, selectPlayerListItems } from '@/repositories/player-roster';
-import { selectRowCount } from '@/repositories/row-count';
+import { countRows } from '@/repositories/record-counts';
 import type { CatalogQuery, PlayerListItem } from '@/schemas/catalog';
 import type { Player } from '@/schemas/player';
 
@@ -16,7 +16,7 @@ export function listPlayers(
 }
 
 export function countPlayers({ database }: ServiceContext): Promise<number> {
-  return selectRowCount(database, 'players');
+  return countRows(database, 'players');
 }
 
 export async function getPlayer({ database }: ServiceContext, playerId: string): Promise<Player> {

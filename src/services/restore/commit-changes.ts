@@ -1,8 +1,9 @@
 import { groupByKey } from '@/lib/arrays';
 import { processInChunks } from '@/lib/progress';
 import { upsertGames } from '@/repositories/game-records';
-import { deleteAllRecords, selectLedgerCounts } from '@/repositories/ledger';
+import { deleteAllRecords } from '@/repositories/ledger';
 import { upsertPlayers } from '@/repositories/player-records';
+import { selectLedgerCounts } from '@/repositories/record-counts';
 import { appendRevisions } from '@/repositories/revision-writes';
 import { LAST_RESTORE_SETTING, type LedgerCounts } from '@/schemas/backup';
 import type { LedgerRecords } from '@/schemas/ledger';

@@ -1,4 +1,4 @@
-import { countRecords } from '@/lib/backup/count-records';
+import { countRecords, hasRecords } from '@/lib/backup/count-records';
 import type { RecordCounts } from '@/lib/backup/format-backup';
 import { getRetainedRecords } from '@/lib/merge/merge-by-update-time';
 import type { MergeConflict } from '@/lib/merge/merge-conflict';
@@ -46,7 +46,7 @@ async function compareWithLedger(
     conflicts,
     addedCounts: countExclusiveRecords(changes, ledger),
     removedCounts: countExclusiveRecords(ledger, backup.records),
-    hasMergeChanges: Object.values(changes).some((records) => records.length > 0),
+    hasMergeChanges: hasRecords(changes),
   };
 }
 
