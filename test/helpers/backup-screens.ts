@@ -1,4 +1,4 @@
-import { writePickedFile } from './backups';
+import { writePickedFile } from './files';
 import { openTab, pressControl, renderApp } from './render-app';
 import type { TestContext } from './test-context';
 

@@ -8,7 +8,7 @@ import type { LedgerRecords } from '@/schemas/ledger';
 import { importSource, previewImport } from '@/services/import/import-file';
 import type { ServiceContext } from '@/services/service-context';
 
-import { writePickedFile } from './backups';
+import { writePickedFile } from './files';
 import { generateTestId } from './test-context';
 
 type Fields = Record<string, unknown>;

@@ -5,14 +5,8 @@ import { toIdentityKey } from '@/lib/text';
 import { getTimestampAfter } from '@/lib/timestamps';
 import { appendRevisions } from '@/repositories/revision-writes';
 
-import {
-  copyLedger,
-  createFilledLedger,
-  getRecords,
-  insertGameWithPhoto,
-  savePlayer,
-} from './backups';
-import { buildPlayer, insertPlay } from './records';
+import { copyLedger, createFilledLedger, getRecords, insertGameWithPhoto } from './backups';
+import { buildPlayer, insertPlay, savePlayer } from './records';
 import { generateTestId, TEST_START_TIME, type TestContext } from './test-context';
 
 /** Few nicknames and few distinct times, so that collisions and ties are frequent. */

@@ -94,3 +94,24 @@ export async function insertPlay(
     .execute((transaction) => appendRevisions(transaction, [play], [revision]));
   return revision;
 }
+
+export function saveGame(context: ServiceContext, game: Game, changes: Partial<Game>) {
+  return upsertGames(context.database, [{ ...game, ...changes }]);
+}
+
+export function savePlayer(context: ServiceContext, player: Player, changes: Partial<Player>) {
+  return upsertPlayers(context.database, [{ ...player, ...changes }]);
+}
+
+/** Appends the revision that follows `previous`, such as a void or a correction. */
+export function insertNextRevision(
+  context: ServiceContext,
+  previous: PlayRevision,
+  overrides: Partial<PlayRevision>,
+) {
+  const play = { id: previous.playId, createdAt: previous.recordedAt };
+  const revision = { ...previous, id: generateTestId(), seq: previous.seq + 1, ...overrides };
+  return context.database
+    .transaction()
+    .execute((transaction) => appendRevisions(transaction, [play], [revision]));
+}

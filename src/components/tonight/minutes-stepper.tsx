@@ -4,14 +4,12 @@ import { useWindowDimensions, View, type TextStyle } from 'react-native';
 import { FieldMessage } from '@/components/ui/field-message';
 import { Input } from '@/components/ui/input';
 import { StepperButtons } from '@/components/ui/stepper-buttons';
-import { formatNumber } from '@/lib/format-values';
 import { parseMinutes, stepMinutes } from '@/lib/statistics/tonight-criteria';
 import { LIMITS } from '@/schemas/limits';
-import { MINUTES_STEP } from '@/schemas/tonight';
+import { MINUTES_STEP, minutesInputSchema } from '@/schemas/tonight';
 
 import { CriterionRow } from './criterion-row';
 
-const ERROR_MESSAGE = `Enter a whole number from 1 to ${formatNumber(LIMITS.minutes)}.`;
 const INPUT_WIDTH = 96;
 const INPUT_STYLE: TextStyle = {
   fontFamily: 'PlayfairDisplay_700Bold',
@@ -39,7 +37,8 @@ export const MinutesStepper = memo(function MinutesStepper({
     setPreviousMinutes(minutes);
     if (parseMinutes(text) !== minutes) setText(String(minutes));
   }
-  const isInvalid = text !== '' && parseMinutes(text) === null;
+  const error = text === '' ? undefined : minutesInputSchema.safeParse(text).error;
+  const isInvalid = error !== undefined;
 
   function changeText(newText: string): void {
     setText(newText);
@@ -76,7 +75,7 @@ export const MinutesStepper = memo(function MinutesStepper({
           />
         </View>
       </CriterionRow>
-      <FieldMessage message={isInvalid ? ERROR_MESSAGE : undefined} />
+      <FieldMessage message={error?.issues[0]?.message} />
     </View>
   );
 });

@@ -4,7 +4,7 @@ const CAPACITY_FACTOR = 1.05;
 let idleBuffer: WeakRef<ArrayBuffer> | undefined;
 
 /**
- * Lends `byteCount` bytes with undefined content to `consumeBytes`. A restore needs two buffers of
+ * Passes `byteCount` bytes with undefined content to `consumeBytes`. A restore needs two buffers of
  * up to 320 MB in quick succession, and the first may not have been collected when the second is
  * allocated, so it is reused. The reference is weak, so an idle buffer is still collected.
  */

@@ -26,10 +26,10 @@ export function createGameIdResolver(games: BgStatsGame[]): (game: BgStatsGame) 
   const ids = new Map<BgStatsGame, string>();
   for (const [bggId, group] of groupByKey(games, (game) => game.bggId)) {
     if (bggId === null) continue;
-    const namesakeGroups = groupByKey(group, getNameKey);
-    for (const namesakes of namesakeGroups.values()) {
-      const id = namesakeGroups.size === 1 ? deriveId('bgg-game', bggId) : getOwnId(namesakes[0]!);
-      for (const game of namesakes) ids.set(game, id);
+    const gamesByName = groupByKey(group, getNameKey);
+    for (const sameNameGames of gamesByName.values()) {
+      const id = gamesByName.size === 1 ? deriveId('bgg-game', bggId) : getOwnId(sameNameGames[0]!);
+      for (const game of sameNameGames) ids.set(game, id);
     }
   }
   return (game) => ids.get(game) ?? getOwnId(game);

@@ -38,14 +38,14 @@ function matchPlayers(context: PlanContext, guests: SourcePlayer[]): Map<string,
 /** Adds a suffix to each taken nickname, after every free one has been claimed by its first user. */
 function resolveNicknames(newPlayers: Player[], { ledger, findings }: PlanContext): void {
   const takenKeys = new Set(getActiveIdentityKeys(ledger.players));
-  const namesakes: Player[] = [];
+  const conflictingPlayers: Player[] = [];
   for (const player of newPlayers.filter(({ active }) => active)) {
     const key = toIdentityKey(player.nickname);
-    if (takenKeys.has(key)) namesakes.push(player);
+    if (takenKeys.has(key)) conflictingPlayers.push(player);
     takenKeys.add(key);
   }
 
-  for (const player of namesakes) {
+  for (const player of conflictingPlayers) {
     const nickname = findFreeNickname(player.nickname, takenKeys);
     findings.push({ kind: 'playerRenamed', subject: player.nickname, detail: `Now ${nickname}` });
     takenKeys.add(toIdentityKey(nickname));

@@ -1,5 +1,7 @@
 import { File, FileMode, type FileHandle } from 'expo-file-system';
 
+import { getDecodedByteCount } from '@/lib/base64';
+
 import type { FileStorage } from '../file-storage';
 import { deleteIfPresent, ensureDirectory, getFile, getUri } from './file-paths';
 
@@ -28,11 +30,6 @@ function appendToFile(file: File, bytes: Uint8Array): void {
   const expectedByteCount = file.size + bytes.length;
   withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
   assertByteCount(file, expectedByteCount);
-}
-
-function getDecodedByteCount(base64: string): number {
-  const paddingIndex = base64.indexOf('=');
-  return Math.floor(((paddingIndex < 0 ? base64.length : paddingIndex) * 3) / 4);
 }
 
 export const fileStorage: FileStorage = {

@@ -2,6 +2,7 @@ import { DamagedBackupError } from '@/lib/backup/backup-errors';
 import { areJsonValuesEqual } from '@/lib/backup/canonical-json';
 import { countRecords } from '@/lib/backup/count-records';
 import { validateRecords } from '@/lib/backup/validate-records';
+import { getDecodedByteCount } from '@/lib/base64';
 import type { FileLocation } from '@/platform/file-storage';
 import type { CorePlatform } from '@/platform/platform-services';
 import { backupPhotoSchema, payloadSectionsSchema, type BackupHeader } from '@/schemas/backup';
@@ -38,8 +39,7 @@ async function extractPhoto(
   const { data } = backupPhotoSchema.safeParse(value);
   if (!data) return;
   const location: FileLocation = { directory: 'temporary', name: `${operation.generateId()}.jpg` };
-  const paddingLength = data.base64.slice(-2).split('=').length - 1;
-  const byteCount = (data.base64.length / 4) * 3 - paddingLength;
+  const byteCount = getDecodedByteCount(data.base64);
   photos.push({ fileName: data.fileName, location, byteCount });
   await operation.files.writeBase64(location, data.base64);
 }

@@ -35,8 +35,8 @@ export interface RestoreResult {
   countsAfter: LedgerCounts;
 }
 
-/** Removes the traces of a failed restore, but only if its transaction is known not to be stored. */
-async function abandonRestore(operation: Operation, checkpoint: FileLocation): Promise<void> {
+/** Deletes the flag, the checkpoint and the staged photos, unless the transaction was committed. */
+async function cleanUpFailedRestore(operation: Operation, checkpoint: FileLocation): Promise<void> {
   if ((await getSetting(operation, LAST_RESTORE_SETTING)) === checkpoint.name) return;
   await deleteRestoreFlag(operation.files, checkpoint.name);
   await operation.files.deleteFile(checkpoint);
@@ -69,7 +69,7 @@ export async function runRestore(
     await writeRestoreFlag(files, restoreId);
     countsAfter = await commitChanges(operation, { restoreId, replacesLedger, changes, photos });
   } catch (error) {
-    await runCleanup(() => abandonRestore(operation, checkpoint));
+    await runCleanup(() => cleanUpFailedRestore(operation, checkpoint));
     throw error;
   }
 

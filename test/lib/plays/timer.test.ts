@@ -7,15 +7,20 @@ import {
   toTimedMinutes,
 } from '@/lib/plays/timer';
 
-const atMinute = (minute) => new Date(minute * 60_000);
+const getTimeAtMinute = (minute) => new Date(minute * 60_000);
 
 test('paused time does not count', () => {
-  const pausedTimer = pauseTimer(startTimer(STOPPED_TIMER, atMinute(0)), atMinute(10));
-  expect(getElapsedMs(startTimer(pausedTimer, atMinute(30)), atMinute(35))).toBe(15 * 60_000);
+  const pausedTimer = pauseTimer(
+    startTimer(STOPPED_TIMER, getTimeAtMinute(0)),
+    getTimeAtMinute(10),
+  );
+  expect(getElapsedMs(startTimer(pausedTimer, getTimeAtMinute(30)), getTimeAtMinute(35))).toBe(
+    15 * 60_000,
+  );
 });
 
 test('a clock that was set back gives no negative time', () => {
-  expect(getElapsedMs(startTimer(STOPPED_TIMER, atMinute(10)), atMinute(5))).toBe(0);
+  expect(getElapsedMs(startTimer(STOPPED_TIMER, getTimeAtMinute(10)), getTimeAtMinute(5))).toBe(0);
 });
 
 test('a timed play lasts at least one minute', () => {

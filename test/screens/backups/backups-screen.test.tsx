@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBackup } from '@/services/backups/stored-backups';
 import { openBackups } from '@test/helpers/backup-screens';
-import { createFilledLedger, listFileNames } from '@test/helpers/backups';
+import { createFilledLedger } from '@test/helpers/backups';
+import { listFileNames } from '@test/helpers/files';
 import { createDeviceMocks, pressControl, renderApp } from '@test/helpers/render-app';
 
 async function createLedgerWithBackup() {

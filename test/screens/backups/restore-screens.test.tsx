@@ -7,9 +7,9 @@ import {
   editAndSign,
   exportBackup,
   getRecords,
-  listFileNames,
-  saveGame,
 } from '@test/helpers/backups';
+import { listFileNames } from '@test/helpers/files';
+import { saveGame } from '@test/helpers/records';
 import { pressControl } from '@test/helpers/render-app';
 
 async function previewFivePlaysOverThree() {
@@ -46,7 +46,10 @@ test('the preview shows the counts side by side, and what each mode does', async
 test('the preview names a conflict and the version that will be current', async () => {
   const context = await createFilledLedger(1);
   const other = await copyLedger(context);
-  await saveGame(other, context.game, { typicalMinutes: 45, updatedAt: '2027-03-01T00:00:00.000Z' });
+  await saveGame(other, context.game, {
+    typicalMinutes: 45,
+    updatedAt: '2027-03-01T00:00:00.000Z',
+  });
   await openRestorePreview(context, await exportBackup(other));
   expect(
     await screen.findByText('1 h here, 45 min in the file. The file’s version becomes current.'),

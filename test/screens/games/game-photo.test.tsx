@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { NEW_GAME_VALUES } from '@/schemas/game-form';
 import { createGame } from '@/services/games/game-commands';
 import { getGame, listGames } from '@/services/games/game-queries';
-import { writePickedPhoto } from '@test/helpers/catalog';
 import { openEditor, openNewGameForm } from '@test/helpers/catalog-screens';
+import { writePickedPhoto } from '@test/helpers/files';
 import { fillField, pressControl, renderApp } from '@test/helpers/render-app';
 import { createTestContext, type TestContext } from '@test/helpers/test-context';
 

@@ -5,13 +5,8 @@ import { SCHEMA_VERSION } from '@/database/migrate-database';
 import { createBackup } from '@/services/backups/stored-backups';
 import { writeRestoreFlag } from '@/services/restore/restore-flags';
 import { openBackups } from '@test/helpers/backup-screens';
-import {
-  captureDevice,
-  createFilledLedger,
-  getRecords,
-  launchLedger,
-  mergeLedger,
-} from '@test/helpers/backups';
+import { createFilledLedger, getRecords, mergeLedger } from '@test/helpers/backups';
+import { captureDevice, launchLedger } from '@test/helpers/devices';
 import { pressControl, renderApp } from '@test/helpers/render-app';
 
 async function createInterruptedMerge() {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { readFile } from '@test/helpers/backups';
+import { readFile } from '@test/helpers/files';
 import { insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
 import { openTab, pressControl, renderApp } from '@test/helpers/render-app';
 import { createTestContext } from '@test/helpers/test-context';

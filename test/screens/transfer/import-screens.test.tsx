@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createFilledLedger,
-  exportBackup,
-  getRecords,
-  writePickedFile,
-} from '@test/helpers/backups';
+import { createFilledLedger, exportBackup, getRecords } from '@test/helpers/backups';
+import { writePickedFile } from '@test/helpers/files';
 import { importFile, readFixture } from '@test/helpers/import-files';
 import { openTab, pressControl, renderApp } from '@test/helpers/render-app';
 

@@ -6,13 +6,8 @@ import { sql } from 'kysely';
 import { createSqlJsDatabaseFile } from '@dev/stand-ins/sql-js-database-file';
 import { SCHEMA_VERSION } from '@/database/migrate-database';
 import { BACKUP_VERSION } from '@/schemas/backup';
-import {
-  expectDatabaseIntegrity,
-  exportBackup,
-  getRecords,
-  launchLedger,
-  restoreFile,
-} from '@test/helpers/backups';
+import { exportBackup, getRecords, restoreFile } from '@test/helpers/backups';
+import { expectDatabaseIntegrity, launchLedger } from '@test/helpers/devices';
 import { createTestContext, createTestPlatform } from '@test/helpers/test-context';
 
 function readFixture(fileName: string) {

@@ -1,14 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import { createBackup, listStoredBackups } from '@/services/backups/stored-backups';
-import {
-  createFilledLedger,
-  exportBackup,
-  listFileNames,
-  previewFile,
-  saveGame,
-} from '@test/helpers/backups';
-import { insertPlay } from '@test/helpers/records';
+import { createFilledLedger, exportBackup, previewFile } from '@test/helpers/backups';
+import { listFileNames } from '@test/helpers/files';
+import { insertPlay, saveGame } from '@test/helpers/records';
 import { createTestContext, TEST_START_TIME } from '@test/helpers/test-context';
 
 test.each([

@@ -6,7 +6,7 @@ import { insertLedger } from '@dev/sample-ledger/insert-ledger';
 import { CSV_HEADER, formatCsvRows } from '@/lib/export/format-csv';
 import { exportPlays } from '@/services/export/export-plays';
 import { correctPlay, voidPlay } from '@/services/plays/revise-play';
-import { listFileNames, readFile } from '@test/helpers/backups';
+import { listFileNames, readFile } from '@test/helpers/files';
 import { buildSnapshot, insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
 import { createTestContext } from '@test/helpers/test-context';
 

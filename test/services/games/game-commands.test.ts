@@ -2,8 +2,13 @@ import { gameSchema } from '@/schemas/game';
 import { NEW_GAME_VALUES, toGameFormValues } from '@/schemas/game-form';
 import { createGame, deleteGame, updateGame } from '@/services/games/game-commands';
 import { countGames, getGame } from '@/services/games/game-queries';
-import { insertNextRevision } from '@test/helpers/catalog';
-import { buildSnapshot, insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
+import {
+  buildSnapshot,
+  insertGame,
+  insertNextRevision,
+  insertPlay,
+  insertPlayers,
+} from '@test/helpers/records';
 import { createTestContext, type TestContext } from '@test/helpers/test-context';
 
 let context: TestContext;

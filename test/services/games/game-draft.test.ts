@@ -1,6 +1,6 @@
 import { NEW_GAME_VALUES } from '@/schemas/game-form';
 import { pickGamePhoto, recoverGameDraft } from '@/services/games/game-draft';
-import { writePickedPhoto } from '@test/helpers/catalog';
+import { writePickedPhoto } from '@test/helpers/files';
 import { createTestContext, type TestContext } from '@test/helpers/test-context';
 
 const INVALID_DRAFT = { gameId: null, values: { ...NEW_GAME_VALUES, typicalMinutes: '' } };

@@ -5,7 +5,7 @@ import { gameSchema, type Game } from '@/schemas/game';
 import { NEW_GAME_VALUES, toGameFormValues } from '@/schemas/game-form';
 import { LIMITS } from '@/schemas/limits';
 import { createGame, deleteGame, updateGame } from '@/services/games/game-commands';
-import { writePickedPhoto } from '@test/helpers/catalog';
+import { writePickedPhoto } from '@test/helpers/files';
 import { insertGame } from '@test/helpers/records';
 import { createTestContext, type TestContext } from '@test/helpers/test-context';
 

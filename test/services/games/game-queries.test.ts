@@ -1,8 +1,13 @@
 import { upsertGames } from '@/repositories/game-records';
 import type { GameQuery } from '@/schemas/catalog';
 import { GAME_PAGE_SIZE, listGames } from '@/services/games/game-queries';
-import { insertNextRevision } from '@test/helpers/catalog';
-import { buildGame, insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
+import {
+  buildGame,
+  insertGame,
+  insertNextRevision,
+  insertPlay,
+  insertPlayers,
+} from '@test/helpers/records';
 import { createTestContext, type TestContext } from '@test/helpers/test-context';
 
 let context: TestContext;

@@ -10,8 +10,8 @@ import {
   exportBackup,
   getRecords,
   previewFile,
-  writePickedFile,
 } from '@test/helpers/backups';
+import { writePickedFile } from '@test/helpers/files';
 import {
   buildBgStatsFile,
   buildBgStatsPlay,

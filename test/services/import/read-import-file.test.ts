@@ -1,12 +1,7 @@
 import { previewImport } from '@/services/import/import-file';
 import { MAX_IMPORT_BYTES } from '@/services/import/read-import-file';
-import {
-  createFilledLedger,
-  exportBackup,
-  getRecords,
-  listFileNames,
-  writePickedFile,
-} from '@test/helpers/backups';
+import { createFilledLedger, exportBackup, getRecords } from '@test/helpers/backups';
+import { listFileNames, writePickedFile } from '@test/helpers/files';
 import {
   buildBgStatsFile,
   buildBgStatsPlay,

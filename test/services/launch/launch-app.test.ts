@@ -8,17 +8,9 @@ import { recoverLedger } from '@/services/launch/recover-ledger';
 import { undoRestore } from '@/services/restore/restore-backup';
 import { writeRestoreFlag } from '@/services/restore/restore-flags';
 import { saveSetting } from '@/services/settings';
-import {
-  captureDevice,
-  createFilledLedger,
-  getRecords,
-  launchLedger,
-  listFileNames,
-  mergeLedger,
-  readFile,
-  writePickedFile,
-} from '@test/helpers/backups';
-import { writePickedPhoto } from '@test/helpers/catalog';
+import { createFilledLedger, getRecords, mergeLedger } from '@test/helpers/backups';
+import { captureDevice, launchLedger } from '@test/helpers/devices';
+import { listFileNames, readFile, writePickedFile, writePickedPhoto } from '@test/helpers/files';
 import { createTestContext } from '@test/helpers/test-context';
 
 const BROKEN_BYTES = Buffer.from('not a database'.repeat(100));

@@ -1,8 +1,7 @@
 import { NEW_PLAYER_VALUES } from '@/schemas/player-form';
 import { createPlayer, deletePlayer, updatePlayer } from '@/services/players/player-commands';
 import { listPlayers } from '@/services/players/player-queries';
-import { insertNextRevision } from '@test/helpers/catalog';
-import { buildSnapshot, insertGame, insertPlay } from '@test/helpers/records';
+import { buildSnapshot, insertGame, insertNextRevision, insertPlay } from '@test/helpers/records';
 import { createTestContext, type TestContext } from '@test/helpers/test-context';
 
 const NICKNAME_CONFLICT = { fieldName: 'nickname' };

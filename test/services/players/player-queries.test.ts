@@ -1,8 +1,13 @@
 import { upsertPlayers } from '@/repositories/player-records';
 import type { CatalogQuery } from '@/schemas/catalog';
 import { listPlayers } from '@/services/players/player-queries';
-import { insertNextRevision } from '@test/helpers/catalog';
-import { buildPlayer, insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
+import {
+  buildPlayer,
+  insertGame,
+  insertNextRevision,
+  insertPlay,
+  insertPlayers,
+} from '@test/helpers/records';
 import { createTestContext, type TestContext } from '@test/helpers/test-context';
 
 let context: TestContext;

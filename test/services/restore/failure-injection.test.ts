@@ -7,24 +7,25 @@ import { restoreBackup, undoRestore, type RestoreMode } from '@/services/restore
 import { writeRestoreFlag } from '@/services/restore/restore-flags';
 import type { ServiceContext } from '@/services/service-context';
 import {
-  captureDevice,
   copyLedger,
   createFilledLedger,
-  expectDatabaseIntegrity,
-  expectRestorableBackups,
   exportBackup,
   getLedgerState,
   insertGameWithPhoto,
-  launchLedger,
-  listFileNames,
 } from '@test/helpers/backups';
-import { insertNextRevision } from '@test/helpers/catalog';
+import {
+  captureDevice,
+  expectDatabaseIntegrity,
+  expectRestorableBackups,
+  launchLedger,
+} from '@test/helpers/devices';
 import {
   createFailureInjector,
   forEachOperation,
   type FailureMode,
 } from '@test/helpers/failure-injection';
-import { insertPlay, insertPlayers } from '@test/helpers/records';
+import { listFileNames } from '@test/helpers/files';
+import { insertNextRevision, insertPlay, insertPlayers } from '@test/helpers/records';
 
 const LATER = '2027-02-01T00:00:00.000Z';
 const FILE: FileLocation = { directory: 'backups', name: 'other-device.json' };

@@ -5,13 +5,11 @@ import {
   getLedgerState,
   getRecords,
   insertGameWithPhoto,
-  listFileNames,
   mergeLedger,
   previewFile,
-  saveGame,
-  savePlayer,
 } from '@test/helpers/backups';
-import { insertPlayers } from '@test/helpers/records';
+import { listFileNames } from '@test/helpers/files';
+import { insertPlayers, saveGame, savePlayer } from '@test/helpers/records';
 import { TEST_START_TIME } from '@test/helpers/test-context';
 
 const EARLIER = '2027-01-01T00:00:00.000Z';

@@ -10,7 +10,7 @@ import {
   previewFile,
   restoreFile,
 } from '@test/helpers/backups';
-import { insertNextRevision } from '@test/helpers/catalog';
+import { insertNextRevision } from '@test/helpers/records';
 import { generateTestId } from '@test/helpers/test-context';
 
 const MONDAY = '2027-01-11T10:00:00.000Z';

@@ -10,12 +10,11 @@ import {
   exportBackup,
   getLedgerState,
   getRecords,
-  listFileNames,
   mergeLedger,
   previewFile,
-  readFile,
   restoreFile,
 } from '@test/helpers/backups';
+import { listFileNames, readFile } from '@test/helpers/files';
 import { insertPlay } from '@test/helpers/records';
 import { createTestContext } from '@test/helpers/test-context';
 

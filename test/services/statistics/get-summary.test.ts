@@ -2,13 +2,13 @@ import { getSummary } from '@/services/statistics/get-summary';
 import { insertGame, insertPlay, insertPlayers } from '@test/helpers/records';
 import { createTestContext } from '@test/helpers/test-context';
 
-async function createLedger() {
+async function createSinglePlayerLedger() {
   const context = await createTestContext();
   return { context, game: await insertGame(context), players: await insertPlayers(context, 'Bo') };
 }
 
 async function countPlaysInLastWeek(now: string, playedAt: string) {
-  const { context, game, players } = await createLedger();
+  const { context, game, players } = await createSinglePlayerLedger();
   context.setCurrentTime(now);
   await insertPlay(context, game, players, { playedAt });
   return (await getSummary(context, '7')).playCount;
@@ -35,14 +35,14 @@ test('the window is 168 hours when daylight saving ends inside it', async () => 
 });
 
 test('a renamed game is one group under its most recent snapshot name', async () => {
-  const { context, game, players } = await createLedger();
+  const { context, game, players } = await createSinglePlayerLedger();
   await insertPlay(context, { ...game, name: 'New' }, players);
   await insertPlay(context, game, players, { playedAt: '2027-01-09T18:00:00+00:00' });
   expect((await getSummary(context, '7')).games).toMatchObject([{ name: 'New', playCount: 2 }]);
 });
 
 test('a renamed player is one group under the most recent snapshot name', async () => {
-  const { context, game, players } = await createLedger();
+  const { context, game, players } = await createSinglePlayerLedger();
   await insertPlay(context, game, [{ ...players[0], nickname: 'Bob' }]);
   await insertPlay(context, game, players, { playedAt: '2027-01-09T18:00:00+00:00' });
   expect((await getSummary(context, '7')).players).toMatchObject([
@@ -51,7 +51,7 @@ test('a renamed player is one group under the most recent snapshot name', async 
 });
 
 test('a cooperative win counts as a win of each player', async () => {
-  const { context, game, players } = await createLedger();
+  const { context, game, players } = await createSinglePlayerLedger();
   await insertPlay(context, game, players, { resultMode: 'coop', coopOutcome: 'won' });
   await insertPlay(context, game, players, { resultMode: 'coop', coopOutcome: 'lost' });
   expect((await getSummary(context, 'all')).players).toMatchObject([{ playCount: 2, winCount: 1 }]);
