@@ -1,17 +1,8 @@
 import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
+import { ConfirmDialog, type ConfirmOptions } from '@/components/ui/confirm-dialog';
 
 import { createRequiredContext } from './create-required-context';
-
-interface ConfirmOptions {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
 
 type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
 
@@ -33,20 +24,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ConfirmContext value={requestConfirmation}>
       {children}
-      {request && (
-        <Dialog title={request.title} message={request.message} onClose={() => closeDialog(false)}>
-          <Button
-            label={request.confirmLabel}
-            variant={request.isDestructive ? 'destructive' : 'primary'}
-            onPress={() => closeDialog(true)}
-          />
-          <Button
-            label={request.cancelLabel ?? 'Cancel'}
-            variant="outline"
-            onPress={() => closeDialog(false)}
-          />
-        </Dialog>
-      )}
+      {request && <ConfirmDialog options={request} onAnswer={closeDialog} />}
     </ConfirmContext>
   );
 }

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { DISCARD_CHANGES_OPTIONS } from '@/components/ui/confirm-dialog';
 import { useConfirm } from '@/contexts/confirm-context';
 
 import { useAppNavigation } from './use-app-navigation';
@@ -16,14 +17,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () 
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const canLeave =
-      isLeavingAllowed.current ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you changed here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+      isLeavingAllowed.current || (await requestConfirmation(DISCARD_CHANGES_OPTIONS));
     if (canLeave) navigation.dispatch(data.action);
   });
 

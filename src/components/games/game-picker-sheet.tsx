@@ -35,7 +35,12 @@ export function GamePickerSheet({ canAdd, onPick, onClose }: GamePickerSheetProp
   }
 
   return (
-    <Sheet title={isAdding ? 'New game' : 'Choose a game'} size="tall" onClose={onClose}>
+    <Sheet
+      title={isAdding ? 'New game' : 'Choose a game'}
+      size="tall"
+      hasUnsavedInput={isAdding}
+      onClose={onClose}
+    >
       {isAdding ? (
         <QuickGameForm
           initialName={search}

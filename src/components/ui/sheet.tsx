@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useTheme } from '@/contexts/theme-context';
 import { useLayout } from '@/hooks/use-layout';
 import { TRANSITION } from '@/theme/motion';
 
+import { ConfirmDialog, DISCARD_CHANGES_OPTIONS } from './confirm-dialog';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
 import { Text } from './text';
@@ -21,6 +22,8 @@ interface SheetProps extends PropsWithChildren {
   size?: 'content' | 'tall';
   /** Replaces the close button, for example with "Done". */
   headerAction?: ReactNode;
+  /** Asks before closing, and turns off closing by a swipe. */
+  hasUnsavedInput?: boolean;
   onClose: () => void;
 }
 
@@ -37,6 +40,7 @@ export function Sheet({
   title,
   size = 'content',
   headerAction,
+  hasUnsavedInput = false,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -47,18 +51,20 @@ export function Sheet({
   // The sheet has no height until it is measured, and an unbounded list would mount every row.
   const { height: maxHeight } = useWindowDimensions();
   const isTall = size === 'tall';
+  const [isConfirming, setIsConfirming] = useState(false);
+  const requestClose = hasUnsavedInput ? (): void => setIsConfirming(true) : onClose;
 
   const header = (
     <View className="flex-row items-center gap-3 pb-3">
       <Text variant="heading" role="heading" className="flex-1">
         {title}
       </Text>
-      {headerAction ?? <IconButton icon={X} label="Close" onPress={onClose} />}
+      {headerAction ?? <IconButton icon={X} label="Close" onPress={requestClose} />}
     </View>
   );
 
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <ModalLayer label={title} onClose={requestClose}>
       <BottomSheet
         // The defaults group all children into one element named "Bottom Sheet".
         accessible={false}
@@ -69,7 +75,7 @@ export function Sheet({
         snapPoints={isTall ? FULL_HEIGHT : undefined}
         enableDynamicSizing={!isTall}
         enableContentPanningGesture={!isTall}
-        enablePanDownToClose
+        enablePanDownToClose={!hasUnsavedInput}
         topInset={insets.top + 24}
         animationConfigs={TRANSITION}
         onClose={onClose}
@@ -97,6 +103,13 @@ export function Sheet({
           </BottomSheetScrollView>
         )}
       </BottomSheet>
+      {/* Not useConfirm: iOS presents a second modal only from inside the first. */}
+      {isConfirming && (
+        <ConfirmDialog
+          options={DISCARD_CHANGES_OPTIONS}
+          onAnswer={(isConfirmed) => (isConfirmed ? onClose() : setIsConfirming(false))}
+        />
+      )}
     </ModalLayer>
   );
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listGames } from '@/services/games/game-queries';
 import { getListedNames } from '@test/helpers/catalog-screens';
@@ -31,4 +31,13 @@ test('a game that is added in the sheet becomes the game of the play', async () 
   expect(screen.queryByRole('button', { name: 'Add game' })).toBeNull();
   const { games } = await listGames(context, { search: 'Hanabi' });
   expect(games).toMatchObject([{ resultMode: 'coop' }]);
+});
+
+test("Android's back button asks before it discards a new game", async () => {
+  await openGamePicker();
+  await pressControl('New game');
+  await fillField('Name', 'Hanabi');
+  await fireEvent(screen.getByLabelText('New game'), 'requestClose');
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hanabi');
 });
