@@ -6,6 +6,9 @@ import { openTab, pressButton } from './preview-page';
 
 const PHOTO_PATH = path.resolve(__dirname, '../../assets/icon.png');
 
+export const LONGEST_GAME_NAME =
+  'A Most Extraordinarily Long Campaign Across the Seven Kingdoms: Collector’s Edition With All Extras!';
+
 export function fillField(page: Page, name: string, text: string): Promise<void> {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }

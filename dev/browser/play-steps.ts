@@ -31,3 +31,23 @@ export async function pickGame(page: Page, gameName: string): Promise<void> {
     .first()
     .click();
 }
+
+/** On an empty ledger, opens the form and adds a game and players without leaving it. */
+export async function addGameAndPlayers(
+  page: Page,
+  gameName: string,
+  nicknames: string[],
+): Promise<void> {
+  await pressButton(page, 'Record a play');
+  await pressButton(page, 'Find or add a game');
+  await page.getByRole('textbox', { name: 'Search games' }).fill(gameName);
+  await pressButton(page, /^Add “/);
+  await pressButton(page, 'Add game');
+  await pressButton(page, 'Add players');
+  for (const nickname of nicknames) {
+    await page.getByRole('textbox', { name: 'Search or add a player' }).fill(nickname);
+    await pressButton(page, /^Add “/);
+    await page.getByRole('button', { name: `Remove ${nickname}`, includeHidden: true }).waitFor();
+  }
+  await pressButton(page, 'Done');
+}

@@ -24,6 +24,10 @@ export function pressButton(page: Page, name: string | RegExp): Promise<void> {
 
 /** Resolves once queries and animations have stopped changing the document. */
 export async function waitUntilStable(page: Page): Promise<void> {
+  await page
+    .getByRole('progressbar', { name: 'Loading', exact: true })
+    .first()
+    .waitFor({ state: 'hidden' });
   let previousHtml = '';
   for (let checkCount = 0; checkCount < MAX_STABILITY_CHECKS; checkCount += 1) {
     const html = await page.locator('body').innerHTML();

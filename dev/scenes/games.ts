@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { choosePhoto, fillField, openEditor, searchTab } from '../browser/catalog-steps';
+import {
+  choosePhoto,
+  fillField,
+  LONGEST_GAME_NAME,
+  openEditor,
+  searchTab,
+} from '../browser/catalog-steps';
 import { openTab, pressButton } from '../browser/preview-page';
 import type { Scene } from '../browser/scene';
-
-const LONGEST_NAME =
-  'A Most Extraordinarily Long Campaign Across the Seven Kingdoms: Collector’s Edition With All Extras!';
 
 async function pressOnGamesTab(page: Page, buttonName: string | RegExp): Promise<void> {
   await openTab(page, 'Games');
@@ -27,7 +30,7 @@ export const SCENES: Scene[] = [
     name: 'games-long-name',
     async runSteps(page: Page): Promise<void> {
       await pressOnGamesTab(page, 'Add a game');
-      await fillField(page, 'Name', LONGEST_NAME);
+      await fillField(page, 'Name', LONGEST_GAME_NAME);
       await page.getByRole('radio', { name: 'Previously owned' }).click();
       await choosePhoto(page);
       await pressButton(page, 'Save');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { openPlay, pickGame, typeScores } from '../browser/play-steps';
+import { LONGEST_GAME_NAME } from '../browser/catalog-steps';
+import { addGameAndPlayers, openPlay, pickGame, typeScores } from '../browser/play-steps';
 import { pressButton } from '../browser/preview-page';
 import type { Scene } from '../browser/scene';
 
@@ -31,6 +32,20 @@ async function showVoidedPlays(page: Page): Promise<void> {
 async function searchPlays(page: Page, searchText: string): Promise<void> {
   await pressButton(page, 'Search');
   await page.getByRole('textbox', { name: 'Search plays' }).fill(searchText);
+}
+
+/** The longest game name, 20 players with long nicknames, and very large scores. */
+async function fillLargestPlay(page: Page): Promise<void> {
+  const nicknames = Array.from(
+    { length: 20 },
+    (_, index) => `Player ${index + 1} with a nickname at the limit`,
+  );
+  await addGameAndPlayers(page, LONGEST_GAME_NAME, nicknames);
+  for (const [index, nickname] of nicknames.entries()) {
+    await page
+      .getByRole('textbox', { name: `Score for ${nickname}` })
+      .fill(String(250_000_000 - index ** 6));
+  }
 }
 
 function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
@@ -78,6 +93,16 @@ export const SCENES: Scene[] = [
     async runSteps(page: Page): Promise<void> {
       await leaveRunningDraft(page);
       await pressButton(page, 'Record a play');
+    },
+  },
+  { name: 'play-form-largest', query: { ledger: 'empty' }, runSteps: fillLargestPlay },
+  {
+    name: 'play-detail-largest',
+    query: { ledger: 'empty' },
+    async runSteps(page: Page): Promise<void> {
+      await fillLargestPlay(page);
+      await pressButtons('Save', 'Save anyway')(page);
+      await page.getByText('Original entry').waitFor();
     },
   },
   { name: 'play-detail', runSteps: pressButtons(/^Latest play/) },

@@ -1,4 +1,4 @@
-import { openPlay, typeScores } from '@dev/browser/play-steps';
+import { addGameAndPlayers, openPlay, typeScores } from '@dev/browser/play-steps';
 
 import { expect, openPreview, openTab, pressButton, test } from './helpers/fixtures';
 
@@ -17,18 +17,7 @@ async function countTaps(page, runSteps) {
 /** On an empty ledger, adds the game and both players without leaving the form. */
 async function recordFirstPlay(page, scores) {
   await openPreview(page, { ledger: 'empty' });
-  await pressButton(page, 'Record a play');
-  await pressButton(page, 'Find or add a game');
-  await page.getByRole('textbox', { name: 'Search games' }).fill('Azul');
-  await pressButton(page, 'Add “Azul”');
-  await pressButton(page, 'Add game');
-  await pressButton(page, 'Add players');
-  for (const nickname of ['Ann', 'Bo']) {
-    await page.getByRole('textbox', { name: 'Search or add a player' }).fill(nickname);
-    await pressButton(page, `Add “${nickname}”`);
-    await expect(page.getByRole('checkbox', { name: nickname })).toBeChecked();
-  }
-  await pressButton(page, 'Done');
+  await addGameAndPlayers(page, 'Azul', ['Ann', 'Bo']);
   await page.getByRole('textbox', { name: 'Score for Ann' }).click();
   await typeScores(page, scores);
   await page.getByRole('textbox', { name: 'Minutes' }).fill('15');

@@ -38,9 +38,9 @@ export function CountsTable({ columns, rows }: CountsTableProps): ReactElement {
   const figuresClasses = clsx('flex-row', isStacked ? 'w-full' : 'w-[68%]');
   return (
     <Card className="pb-1 pt-3">
-      <View aria-hidden className={clsx(figuresClasses, 'items-end self-end pb-2')}>
+      <View aria-hidden className={clsx(figuresClasses, 'items-end justify-end self-end pb-2')}>
         {columns.map((column) => (
-          <Text key={column} variant="label" className="flex-1 text-right">
+          <Text key={column} variant="label" className="min-w-[50%] shrink-0 pl-2 text-right">
             {column}
           </Text>
         ))}

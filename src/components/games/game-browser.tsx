@@ -9,6 +9,7 @@ import { FloatingButton } from '@/components/ui/floating-button';
 import { QueryView } from '@/components/ui/query-view';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useGameList } from '@/hooks/use-game-list';
+import { useLayout } from '@/hooks/use-layout';
 import { COLLECTION_STATUS_LABELS } from '@/lib/labels';
 import type { CatalogSort, GameLayout } from '@/schemas/catalog';
 import type { CollectionStatus, Game } from '@/schemas/game';
@@ -17,8 +18,8 @@ import { GameFilters } from './game-filters';
 import { GAME_ROW_HEIGHT, GameRow } from './game-row';
 import { GameTile } from './game-tile';
 
-/** Gives two columns on a 320 pt screen. */
-const MIN_TILE_WIDTH = 136;
+/** `narrow` gives two columns on a 320 pt screen, and `wide` fits the longest status badge. */
+const MIN_TILE_WIDTHS = { narrow: 136, wide: 170 };
 
 interface GameBrowserProps {
   gameCount: number;
@@ -32,6 +33,7 @@ export function GameBrowser({ gameCount, sort, layout }: GameBrowserProps): Reac
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<CollectionStatus>();
   const search = searchText.trim();
+  const minTileWidth = MIN_TILE_WIDTHS[useLayout().isWide ? 'wide' : 'narrow'];
   const { query, loadNextPage } = useGameList({ search, status, sort });
 
   const openGame = useCallback(
@@ -68,7 +70,7 @@ export function GameBrowser({ gameCount, sort, layout }: GameBrowserProps): Reac
         {(games) => (
           <CatalogList
             items={games}
-            minItemWidth={layout === 'grid' ? MIN_TILE_WIDTH : MIN_ROW_WIDTH}
+            minItemWidth={layout === 'grid' ? minTileWidth : MIN_ROW_WIDTH}
             contentKey={[search, status, sort].join()}
             emptyState={query.isPlaceholderData ? null : emptyState}
             onEndReached={loadNextPage}

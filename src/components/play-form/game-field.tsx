@@ -40,14 +40,14 @@ function SuggestedGames({
           key={game.id}
           aria-label={game.name}
           onPress={() => onPick(game)}
-          className="w-[76px] gap-1"
+          className="w-[84px] gap-1"
         >
-          <GameCover game={game} size={76} />
+          <GameCover game={game} size={84} />
           <Text
             variant="caption"
             font="medium"
             color="foreground"
-            numberOfLines={2}
+            numberOfLines={1}
             className="text-center"
           >
             {game.name}

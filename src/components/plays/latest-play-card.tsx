@@ -40,7 +40,7 @@ export function LatestPlayCard({ play: { id, snapshot } }: { play: ListedPlay })
           </Text>
         </Touchable>
         <View className="flex-row flex-wrap items-center justify-end gap-2">
-          <View className="grow basis-32 flex-row items-center gap-2">
+          <View className="grow basis-24 flex-row items-center gap-2">
             <Icon icon={getResultIcon(snapshot).icon} size={22} color="gold" />
             <View className="flex-1">
               <Text font="semibold" color="white" numberOfLines={2}>

@@ -59,7 +59,7 @@ export function PlaySummary({ play, hidesStatus }: PlaySummaryProps): ReactEleme
       <View className="flex-row flex-wrap items-center gap-2">
         <Touchable
           onPress={() => navigation.push('GameDetail', { gameId: snapshot.gameId })}
-          className="grow basis-48 flex-row items-center gap-3"
+          className="grow basis-60 flex-row items-center gap-3"
         >
           <PlayCover play={play} size={52} />
           <View className="flex-1">

@@ -18,7 +18,7 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps): ReactEleme
   return (
     <View className={clsx('flex-row items-center gap-1 rounded-full px-2.5 py-1', background)}>
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <Text variant="caption" font="semibold" color={color}>
+      <Text variant="caption" font="semibold" color={color} numberOfLines={1} className="shrink">
         {label}
       </Text>
     </View>

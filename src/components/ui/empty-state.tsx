@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ARTWORK_COLORS } from '@/theme/artwork';
 
@@ -8,6 +8,9 @@ import { Card } from './card';
 import { CoverArt } from './cover-art';
 import { Icon } from './icon';
 import { Text } from './text';
+
+/** In a lower window the illustration would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -50,9 +53,10 @@ export function EmptyState({
   isIllustrated,
   children,
 }: EmptyStateProps): ReactElement {
+  const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <Card className="w-full max-w-[480px] gap-2 self-center p-6">
-      {isIllustrated ? (
+      {isIllustrated && hasRoom ? (
         <FannedBoxes icon={icon} />
       ) : (
         <View className="mb-1 h-14 w-14 items-center justify-center self-center rounded-full bg-primary-tint">
