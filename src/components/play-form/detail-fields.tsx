@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/text-field';
 
@@ -17,15 +17,16 @@ export const DetailFields = memo(function DetailFields({
   isCorrection: boolean;
 }): ReactElement {
   const { form, editScore } = usePlayForm();
+  const { fontScale } = useWindowDimensions();
   const fieldProps = { control: form.control, onFocus: () => editScore(null) };
   return (
     <>
       <FieldSection name="durationText">
         <View className="flex-row flex-wrap gap-2">
-          <View className="grow basis-40">
+          <View className="shrink grow" style={{ flexBasis: 160 * fontScale }}>
             <PlayedAtField />
           </View>
-          <View className="grow basis-32">
+          <View className="shrink grow" style={{ flexBasis: 128 * fontScale }}>
             <FormTextField
               {...fieldProps}
               name="durationText"

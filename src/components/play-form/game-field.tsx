@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { GamePickerSheet } from '@/components/games/game-picker-sheet';
 import { Button } from '@/components/ui/button';
@@ -19,6 +19,9 @@ import type { Game } from '@/schemas/game';
 import { FieldSection } from './field-section';
 import { findUnscoredPlayerId, setGame, setResultMode } from './form-actions';
 import { usePlayForm } from './form-context';
+
+/** With large text, "Change" wraps below the name to leave it this much room. */
+const MIN_NAME_WIDTH = 110;
 
 function SuggestedGames({
   games,
@@ -63,6 +66,7 @@ export function GameField(): ReactElement {
   const [game, resultMode] = useWatch({ control: form.control, name: ['game', 'resultMode'] });
   const { errors } = useFormState({ control: form.control, name: 'game' });
   const [openSheet, setOpenSheet] = useState<'game' | 'resultMode' | null>(null);
+  const { fontScale } = useWindowDimensions();
   const closeSheet = (): void => setOpenSheet(null);
 
   function showSheet(sheet: 'game' | 'resultMode'): void {
@@ -78,12 +82,13 @@ export function GameField(): ReactElement {
   return (
     <FieldSection name="game">
       {game ? (
-        <Card className="flex-row items-center gap-3 p-2 pr-3">
+        <Card className="flex-row flex-wrap items-center justify-end gap-x-3 p-2 pr-3">
           <GameCover game={game} size={52} />
           <Touchable
             aria-label={`${game.name}, ${RESULT_MODE_LABELS[resultMode]}. Change scoring`}
             onPress={() => showSheet('resultMode')}
-            className="flex-1 justify-center"
+            className="grow basis-0 justify-center"
+            style={{ minWidth: MIN_NAME_WIDTH * fontScale }}
           >
             <Text variant="large" font="display" numberOfLines={2}>
               {game.name}

@@ -40,9 +40,9 @@ export function LatestPlayCard({ play: { id, snapshot } }: { play: ListedPlay })
           </Text>
         </Touchable>
         <View className="flex-row flex-wrap items-center justify-end gap-2">
-          <View className="grow basis-24 flex-row items-center gap-2">
+          <View className="shrink grow flex-row items-center gap-2">
             <Icon icon={getResultIcon(snapshot).icon} size={22} color="gold" />
-            <View className="flex-1">
+            <View className="shrink">
               <Text font="semibold" color="white" numberOfLines={2}>
                 {formatResult(snapshot)}
               </Text>

@@ -12,7 +12,14 @@ import { formatNumber, formatOrdinal } from '@/lib/format-values';
 import { describeParticipant, type RankedParticipant } from '@/lib/plays/play-result';
 
 const STEP_HEIGHTS = [86, 66, 54];
-const MAX_LARGE_SCORE_LENGTH = 6;
+/** A longer score would break across lines on a 320 pt screen. */
+const MAX_SCORE_LENGTH = 6;
+
+export function canShowPodium(participants: RankedParticipant[]): boolean {
+  return participants.every(
+    ({ score }) => score !== null && formatNumber(score).length <= MAX_SCORE_LENGTH,
+  );
+}
 
 function PodiumStep({ participant }: { participant: RankedParticipant }): ReactElement {
   const navigation = useAppNavigation();
@@ -44,8 +51,8 @@ function PodiumStep({ participant }: { participant: RankedParticipant }): ReactE
         style={{ minHeight: STEP_HEIGHTS[rank - 1] }}
       >
         <Text
-          variant={scoreText.length > MAX_LARGE_SCORE_LENGTH ? 'caption' : 'title'}
-          font="display"
+          variant="title"
+          maxFontSizeMultiplier={1.3}
           color={color}
           className="max-w-full text-center"
         >

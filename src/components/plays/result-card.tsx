@@ -12,14 +12,14 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { formatNumber, formatOrdinal } from '@/lib/format-values';
 import {
   describeParticipant,
+  formatNicknames,
   formatResult,
   rankParticipants,
   type RankedParticipant,
 } from '@/lib/plays/play-result';
-import { isScoreMode } from '@/lib/winners';
 import type { PlaySnapshot } from '@/schemas/play';
 
-import { Podium } from './podium';
+import { canShowPodium, Podium } from './podium';
 import { getResultIcon } from './result-icon';
 
 const PODIUM_SIZE = 3;
@@ -71,7 +71,9 @@ function ResultHeadline({ snapshot }: { snapshot: PlaySnapshot }): ReactElement 
     >
       <Icon icon={icon} size={32} color={iconColor} />
       <Text variant="title" className="text-center">
-        {iconColor === 'winner' ? `${formatResult(snapshot)} won` : formatResult(snapshot)}
+        {iconColor === 'winner'
+          ? `${formatNicknames(snapshot.participants.filter(({ isWinner }) => isWinner))} won`
+          : formatResult(snapshot)}
       </Text>
     </View>
   );
@@ -79,7 +81,7 @@ function ResultHeadline({ snapshot }: { snapshot: PlaySnapshot }): ReactElement 
 
 export function ResultCard({ snapshot }: { snapshot: PlaySnapshot }): ReactElement {
   const ranking = rankParticipants(snapshot);
-  const hasPodium = isScoreMode(snapshot.resultMode);
+  const hasPodium = canShowPodium(ranking.slice(0, PODIUM_SIZE));
   return (
     <RowGroup>
       {hasPodium ? (

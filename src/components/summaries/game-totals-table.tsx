@@ -1,6 +1,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { GameCover } from '@/components/ui/game-cover';
 import { ScreenList } from '@/components/ui/screen-list';
@@ -10,20 +10,28 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { formatCount, formatNumber } from '@/lib/format-values';
 import type { GameTotals } from '@/schemas/statistics';
 
+/** With large text, the figures wrap below the name to leave it this much room. */
+const MIN_NAME_WIDTH = 96;
 const PLAYS_COLUMN = 'min-w-[16%] text-right';
 const MINUTES_COLUMN = 'min-w-[26%] text-right';
 
 const GameTotalsRow = memo(function GameTotalsRow({ totals }: { totals: GameTotals }) {
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const { gameId, name, photoPath, playCount, totalMinutes } = totals;
   return (
     <Touchable
       aria-label={`${name}, ${formatCount(playCount, 'play')}, ${formatCount(totalMinutes, 'minute')}`}
       onPress={() => navigation.push('GameDetail', { gameId })}
-      className="flex-row items-center gap-2 border-t border-border py-2"
+      className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-border py-2"
     >
       <GameCover game={{ id: gameId, name, photoPath }} size={36} className="mr-1 rounded-lg" />
-      <Text font="medium" numberOfLines={2} className="min-w-0 flex-1">
+      <Text
+        font="medium"
+        numberOfLines={2}
+        className="grow basis-0"
+        style={{ minWidth: MIN_NAME_WIDTH * fontScale }}
+      >
         {name}
       </Text>
       <Text font="bold" className={PLAYS_COLUMN}>
