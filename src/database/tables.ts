@@ -49,7 +49,6 @@ export interface PlayRow {
   played_on: string;
   duration_minutes: number;
   coop_outcome: CoopOutcome | null;
-  location: string;
   /** The search keys of the game name, nicknames, location and notes. */
   search_text: string;
 }

@@ -63,7 +63,6 @@ function toPlayRow(play: PlayIdentity, { id, kind, snapshot }: PlayRevision): Pl
     played_on: getWallClockDay(snapshot.playedAt),
     duration_minutes: snapshot.durationMinutes,
     coop_outcome: snapshot.coopOutcome,
-    location: snapshot.location,
     search_text: toSearchKey(searchableTexts.join('\n')),
   };
 }

@@ -68,7 +68,6 @@ export const CREATE_LEDGER: string[] = [
     played_on TEXT NOT NULL,
     duration_minutes INTEGER NOT NULL,
     coop_outcome TEXT,
-    location TEXT NOT NULL,
     search_text TEXT NOT NULL
   ) STRICT`,
   `CREATE INDEX plays_by_time ON plays (played_at_ms, created_at, id, is_active)`,
