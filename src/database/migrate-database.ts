@@ -18,10 +18,15 @@ export class NewerSchemaError extends AppError {
   }
 }
 
-export async function migrateDatabase(database: Database): Promise<void> {
+/** `beforeCreate` runs if the database is missing or empty, and can reject to leave it so. */
+export async function migrateDatabase(
+  database: Database,
+  beforeCreate?: () => Promise<void>,
+): Promise<void> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
   const currentVersion = rows[0]?.user_version ?? 0;
   if (currentVersion > SCHEMA_VERSION) throw new NewerSchemaError(currentVersion);
+  if (currentVersion === 0) await beforeCreate?.();
 
   for (const [index, statements] of MIGRATIONS.entries()) {
     if (index < currentVersion) continue;

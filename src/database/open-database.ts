@@ -18,12 +18,15 @@ const CONNECTION_PRAGMAS = [
   'temp_store = MEMORY',
 ];
 
-export async function openDatabase(databaseFile: DatabaseFile): Promise<Database> {
+export async function openDatabase(
+  databaseFile: DatabaseFile,
+  beforeCreate?: () => Promise<void>,
+): Promise<Database> {
   const connection = await databaseFile.open();
   const database = new Kysely<Tables>({ dialect: createSqliteDialect(connection) });
   try {
     for (const pragma of CONNECTION_PRAGMAS) await sql.raw(`PRAGMA ${pragma}`).execute(database);
-    await migrateDatabase(database);
+    await migrateDatabase(database, beforeCreate);
     return database;
   } catch (error) {
     await connection.close();

@@ -7,6 +7,9 @@ export interface ServiceContext extends CorePlatform {
   database: Database;
 }
 
-export async function createServiceContext(platform: CorePlatform): Promise<ServiceContext> {
-  return { ...platform, database: await openDatabase(platform.databaseFile) };
+export async function createServiceContext(
+  platform: CorePlatform,
+  beforeCreate?: () => Promise<void>,
+): Promise<ServiceContext> {
+  return { ...platform, database: await openDatabase(platform.databaseFile, beforeCreate) };
 }

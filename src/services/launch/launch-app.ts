@@ -41,6 +41,15 @@ async function findInterruptedRestore(context: ServiceContext): Promise<Interrup
   return { restoreId, hasCompleted, kind, checkpoint };
 }
 
+/** A missing database beside the files of a ledger was lost, and must not be recreated silently. */
+async function assertFirstLaunch({ files }: CorePlatform): Promise<void> {
+  for (const directory of ['photos', 'backups', 'checkpoints'] as const) {
+    const fileCount = (await files.listFiles(directory)).length;
+    if (fileCount > 0)
+      throw new Error(`The database is empty, but ${directory} has ${fileCount} files`);
+  }
+}
+
 async function inspectLedger(context: ServiceContext): Promise<LaunchState> {
   const restore = await findInterruptedRestore(context);
   await deleteUnreferencedFiles(context, 'temporary');
@@ -63,7 +72,7 @@ export function closeLedger(context: ServiceContext): Promise<void> {
 export async function launchApp(platform: CorePlatform): Promise<LaunchState> {
   let context: ServiceContext | undefined;
   try {
-    context = await createServiceContext(platform);
+    context = await createServiceContext(platform, () => assertFirstLaunch(platform));
     return await inspectLedger(context);
   } catch (error) {
     if (context) await closeLedger(context);

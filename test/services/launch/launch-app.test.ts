@@ -96,3 +96,11 @@ test('starting with an empty ledger keeps the unreadable database in quarantine'
   expect(await readFile(device, { directory: 'quarantine', name })).toEqual(BROKEN_BYTES);
   expect((await getRecords(context)).plays).toEqual([]);
 });
+
+test('a database truncated to zero bytes leads to recovery at every launch', async () => {
+  const createDevice = await captureDevice(await createFilledLedger(1));
+  const device = await createDevice(new Uint8Array());
+  expect((await launchApp(device)).status).toBe('unreadable');
+  expect((await launchApp(device)).status).toBe('unreadable');
+  expect(await listFileNames(device, 'photos')).toHaveLength(1);
+});
