@@ -18,7 +18,10 @@ export interface PreviewServer {
 export async function startPreviewServer(): Promise<PreviewServer> {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop() {} };
 
-  execSync('npm run build-preview', { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
+  execSync('npm run build-preview', {
+    cwd: PROJECT_DIRECTORY,
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
   const server = createServer(sirv(BUILD_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
