@@ -49,14 +49,19 @@ export async function selectMostPlayedGames(
   playerId: string,
   limit: number,
 ): Promise<GamePlayCount[]> {
+  // The limit applies first, so that a name is looked up only for the games that are returned.
   const { rows } = await sql<GamePlayCount>`
-    SELECT totals.*, ${getLatestGameName('games.id')} AS name, games.photo_path AS photoPath
+    SELECT gameId, playCount, ${getLatestGameName('ranked.gameId')} AS name, photoPath
     FROM (
-      SELECT game_id AS gameId, count(*) AS playCount
-      FROM active_participants WHERE player_id = ${playerId} GROUP BY game_id
-    ) AS totals
-    CROSS JOIN games ON games.id = totals.gameId
-    ORDER BY playCount DESC, games.search_key, games.id LIMIT ${limit}
+      SELECT totals.*, games.photo_path AS photoPath, games.search_key
+      FROM (
+        SELECT game_id AS gameId, count(*) AS playCount
+        FROM active_participants WHERE player_id = ${playerId} GROUP BY game_id
+      ) AS totals
+      CROSS JOIN games ON games.id = totals.gameId
+      ORDER BY playCount DESC, search_key, gameId LIMIT ${limit}
+    ) AS ranked
+    ORDER BY playCount DESC, search_key, gameId
   `.execute(database);
   return rows;
 }
