@@ -6,6 +6,7 @@ import { upsertGames } from '@/repositories/game-records';
 import type { Game } from '@/schemas/game';
 import { gameFormSchema, type GameFormValues } from '@/schemas/game-form';
 
+import { requestPhotoCleanup } from '../photo-cleanup';
 import type { ServiceContext } from '../service-context';
 import { deletePhotoIfUnreferenced, writeWithPhoto } from './game-photos';
 import { canDeleteGame, getGame } from './game-queries';
@@ -34,6 +35,7 @@ export async function updateGame(
 ): Promise<Game> {
   const { photo, ...fields } = parseInput(gameFormSchema, values);
   const previousGame = await getGame(context, gameId);
+  if (previousGame.photoPath !== null) await requestPhotoCleanup(context.files);
   const updatedGame = await writeWithPhoto(context, gameId, photo, async (photoPath) => {
     const game = applyEdit(previousGame, { ...fields, photoPath }, context.getCurrentTime());
     await upsertGames(context.database, [game]);
@@ -50,6 +52,7 @@ export async function deleteGame(context: ServiceContext, gameId: string): Promi
       userMessage: 'This game is part of your play history. Archive it instead.',
     });
   }
+  if (game.photoPath !== null) await requestPhotoCleanup(context.files);
   await deleteGameRow(context.database, gameId);
   await deletePhotoIfUnreferenced(context, game.photoPath);
 }

@@ -3,6 +3,7 @@ import type { FileLocation } from '@/platform/file-storage';
 import { selectPhotoPaths } from '@/repositories/game-catalog';
 
 import { runCleanup } from '../file-cleanup';
+import { requestPhotoCleanup } from '../photo-cleanup';
 import type { ServiceContext } from '../service-context';
 import { assertPhotosWithinLimit } from './photo-limit';
 
@@ -38,6 +39,7 @@ export async function writeWithPhoto<Result>(
 
   await assertPhotoStorable(context, gameId, photo);
   const destination: FileLocation = { directory: 'photos', name: `${context.generateId()}.jpg` };
+  await requestPhotoCleanup(context.files);
   await context.files.moveFile(photo, destination);
   try {
     return await writeGame(destination.name);

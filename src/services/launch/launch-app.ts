@@ -6,6 +6,7 @@ import { selectLedgerCounts } from '@/repositories/record-counts';
 import { LAST_RESTORE_SETTING } from '@/schemas/backup';
 
 import { deleteUnreferencedFiles, runCleanup } from '../file-cleanup';
+import { runRequestedPhotoCleanup } from '../photo-cleanup';
 import { deleteAllRestoreFlags, listFlaggedRestoreIds } from '../restore/restore-flags';
 import { createServiceContext, type ServiceContext } from '../service-context';
 import { getSetting } from '../settings';
@@ -54,7 +55,7 @@ async function inspectLedger(context: ServiceContext): Promise<LaunchState> {
   const restore = await findInterruptedRestore(context);
   await deleteUnreferencedFiles(context, 'temporary');
   if (restore) return { status: 'interrupted', context, restore };
-  await deleteUnreferencedFiles(context, 'photos');
+  await runRequestedPhotoCleanup(context);
   return { status: 'ready', context };
 }
 

@@ -1,5 +1,6 @@
 import { groupByKey } from '@/lib/arrays';
 import { processInChunks } from '@/lib/progress';
+import { compareStrings } from '@/lib/text';
 import { upsertGames } from '@/repositories/game-records';
 import { deleteAllRecords } from '@/repositories/ledger';
 import { upsertPlayers } from '@/repositories/player-records';
@@ -11,6 +12,7 @@ import type { LedgerRecords } from '@/schemas/ledger';
 import { resetBackupStatus } from '../backups/external-backups';
 import type { PhotoFile } from '../backups/serialize-payload';
 import type { Operation } from '../operation';
+import { requestPhotoCleanup } from '../photo-cleanup';
 import { saveSetting } from '../settings';
 import { stagePhotos } from './stage-photos';
 
@@ -26,8 +28,13 @@ export async function commitChanges(
   operation: Operation,
   { restoreId, replacesLedger, changes, photos }: CommitRequest,
 ): Promise<LedgerCounts> {
+  await requestPhotoCleanup(operation.files);
   const games = await stagePhotos(operation, changes.games, photos);
   const histories = groupByKey(changes.revisions, ({ playId }) => playId);
+  // Written oldest first, rows are appended to the time indexes and touch far fewer pages.
+  const orderedPlays = [...changes.plays].sort((first, second) =>
+    compareStrings(first.createdAt, second.createdAt),
+  );
 
   return operation.database.transaction().execute(async (transaction) => {
     const transactionContext = { ...operation, database: transaction };
@@ -40,7 +47,7 @@ export async function commitChanges(
     const inactivePlayers = changes.players.map((player) => ({ ...player, active: false }));
     await upsertPlayers(transaction, inactivePlayers);
     await upsertPlayers(transaction, changes.players);
-    await processInChunks(operation, 'Writing plays', changes.plays, (plays) => {
+    await processInChunks(operation, 'Writing plays', orderedPlays, (plays) => {
       const revisions = plays.flatMap(({ id }) => histories.get(id) ?? []);
       return appendRevisions(transaction, plays, revisions);
     });

@@ -3,8 +3,11 @@ import * as z from 'zod';
 
 import { SCHEMA_VERSION } from '@/database/migrate-database';
 import { DamagedBackupError } from '@/lib/backup/backup-errors';
+import { NEW_GAME_VALUES } from '@/schemas/game-form';
+import { createGame, deleteGame, updateGame } from '@/services/games/game-commands';
 import { keepCurrentLedger, launchApp } from '@/services/launch/launch-app';
 import { recoverLedger } from '@/services/launch/recover-ledger';
+import { requestPhotoCleanup, runRequestedPhotoCleanup } from '@/services/photo-cleanup';
 import { undoRestore } from '@/services/restore/restore-backup';
 import { writeRestoreFlag } from '@/services/restore/restore-flags';
 import { saveSetting } from '@/services/settings';
@@ -13,6 +16,7 @@ import { captureDevice, launchLedger } from '@test/helpers/devices';
 import { listFileNames, readFile, writePickedFile, writePickedPhoto } from '@test/helpers/files';
 import { createTestContext } from '@test/helpers/test-context';
 
+const NEW_VALUES = { ...NEW_GAME_VALUES, name: 'Azul' };
 const BROKEN_BYTES = Buffer.from('not a database'.repeat(100));
 
 async function createDeviceWithBrokenDatabase() {
@@ -38,11 +42,34 @@ test('a launch empties the temporary directory, except for the photo of a draft'
   expect(await listFileNames(context, 'temporary')).toEqual([photo.name]);
 });
 
-test('a launch deletes only the photos that no game references', async () => {
+test('a requested cleanup deletes only the photos that no game references', async () => {
   const context = await createFilledLedger(1);
+  await requestPhotoCleanup(context.files);
   await context.files.writeBytes({ directory: 'photos', name: 'orphan.jpg' }, Buffer.from('x'));
   await launchApp(context);
   expect(await listFileNames(context, 'photos')).toEqual([context.game.photoPath]);
+});
+
+test.each([
+  ['removed', (context, game) => updateGame(context, game.id, NEW_VALUES)],
+  ['deleted with its game', (context, game) => deleteGame(context, game.id)],
+])('a launch deletes a photo that stayed behind when it was %s', async (_, removePhoto) => {
+  const context = await createTestContext();
+  const game = await createGame(context, { ...NEW_VALUES, photo: await writePickedPhoto(context) });
+  await runRequestedPhotoCleanup(context);
+  const deleteFile = () => Promise.reject(new Error('injected failure'));
+  await removePhoto({ ...context, files: { ...context.files, deleteFile } }, game);
+  await launchApp(context);
+  expect(await listFileNames(context, 'photos')).toEqual([]);
+});
+
+test('a launch does not list the photos again until they change', async () => {
+  const context = await createTestContext();
+  await requestPhotoCleanup(context.files);
+  await launchApp(context);
+  const listFiles = jest.spyOn(context.files, 'listFiles');
+  await launchApp(context);
+  expect(listFiles).not.toHaveBeenCalledWith('photos');
 });
 
 test('a failing cleanup does not block the launch', async () => {
