@@ -1,15 +1,19 @@
+import { configure } from '@testing-library/react-native';
+
 // The libraries' own mocks of their native modules.
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-reanimated', () => {
-  const mock = require('react-native-reanimated/mock');
-  const { useState } = require('react');
+  const mock = jest.requireActual('react-native-reanimated/mock');
+  const { useState } = jest.requireActual('react');
   // The packaged mock lacks a real makeMutable, a stable useSharedValue and useReducedMotion.
   const makeMutable = (initialValue) => mock.useSharedValue(initialValue);
   return {
@@ -31,7 +35,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 // The bottom sheet warns because a rendered test tree has no native node handles.
 const logWarning = console.warn;

@@ -10,7 +10,12 @@ function buildRevision(kind: RevisionKind) {
 
 test('a game conflict lists each difference in the user’s terms', () => {
   const local = buildGame();
-  const file = { ...local, maxPlayers: 5, collectionStatus: 'previously_owned', notes: 'x' } as const;
+  const file = {
+    ...local,
+    maxPlayers: 5,
+    collectionStatus: 'previously_owned',
+    notes: 'x',
+  } as const;
   expect(describeConflict({ type: 'game', local, file, winner: 'local' }, NOW)).toEqual({
     title: 'Azul',
     description:
@@ -33,7 +38,9 @@ test.each([
   ['create', false, 'Corrected in the file.'],
 ] as const)('a local %s with hasDiverged %s reads "%s"', (kind, hasDiverged, expectedText) => {
   const versions = { local: buildRevision(kind), file: buildRevision('correct') };
-  expect(describeConflict({ type: 'history', ...versions, hasDiverged, winner: 'file' }, NOW)).toEqual({
+  expect(
+    describeConflict({ type: 'history', ...versions, hasDiverged, winner: 'file' }, NOW),
+  ).toEqual({
     title: 'Azul, Sun 10 Jan',
     description: `${expectedText} The file’s version becomes current.`,
   });

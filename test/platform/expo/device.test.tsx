@@ -12,12 +12,14 @@ import {
 // The preset's own mock of `digest` returns zeros.
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
+  digest: (algorithm, bytes) => jest.requireActual('node:crypto').subtle.digest(algorithm, bytes),
 }));
 jest.mock('expo-device', () => ({
   deviceName: "Ann's phone",
   modelName: 'Model 9',
-  osName: require('react-native').Platform.select({ ios: 'iOS', android: 'vendor/build:16/keys' }),
+  osName: jest
+    .requireActual('react-native')
+    .Platform.select({ ios: 'iOS', android: 'vendor/build:16/keys' }),
   osVersion: '16',
 }));
 jest.mock('expo-constants', () => ({ expoConfig: null }));
