@@ -22,7 +22,7 @@ export function SectionHeader({
   return (
     <View
       className={clsx(
-        'flex-row flex-wrap items-center justify-between gap-x-3',
+        'flex-row flex-wrap content-center items-center justify-between gap-x-3',
         variant === 'heading' ? '-mb-2 min-h-11' : '-mb-1 mt-1',
       )}
     >
