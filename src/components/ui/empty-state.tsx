@@ -55,7 +55,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
-    <Card className="w-full max-w-[480px] gap-2 self-center p-6">
+    <Card className="gap-2 p-6">
       {isIllustrated && hasRoom ? (
         <FannedBoxes icon={icon} />
       ) : (
@@ -76,7 +76,9 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {children ? <View className="mt-2 gap-2.5">{children}</View> : null}
+      {children ? (
+        <View className="mt-2 w-full max-w-[400px] gap-2.5 self-center">{children}</View>
+      ) : null}
     </Card>
   );
 }
