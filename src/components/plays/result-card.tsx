@@ -45,15 +45,17 @@ function ResultRow({
         </Text>
       )}
       <PlayerAvatar playerId={playerId} nickname={nicknameAtPlay} size={28} />
-      <Text font="semibold" className="flex-1">
-        {nicknameAtPlay}
-      </Text>
-      {showsCrown && <Icon icon={Crown} size={18} color="winner" />}
-      {score !== null && (
-        <Text variant="heading" className="shrink">
-          {formatNumber(score)}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
+        <Text font="semibold" className="shrink grow">
+          {nicknameAtPlay}
         </Text>
-      )}
+        {showsCrown && <Icon icon={Crown} size={18} color="winner" />}
+        {score !== null && (
+          <Text variant="heading" className="shrink">
+            {formatNumber(score)}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
